@@ -1,0 +1,47 @@
+import type { SqlConnection } from './connection';
+import { migrateDatabase } from './migrate';
+import { runTransaction } from './transaction';
+
+type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
+
+/** The first task connects and migrates. If that fails, the next task tries again. */
+export interface Database {
+  read<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** Runs `task` in a transaction, which rolls back if `task` throws. */
+  write<Result>(task: DatabaseTask<Result>): Promise<Result>;
+}
+
+/**
+ * Runs all tasks one at a time, in call order. They share one connection, so an
+ * overlapping statement would otherwise join another task's transaction.
+ */
+export function createDatabase(
+  openConnection: () => Promise<SqlConnection>
+): Database {
+  let connection: SqlConnection | null = null;
+  let isMigrated = false;
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  async function getMigratedConnection(): Promise<SqlConnection> {
+    connection ??= await openConnection();
+    if (!isMigrated) {
+      // Overwrites deleted content. WAL mode would keep a copy in the -wal file.
+      await connection.executeScript('PRAGMA secure_delete = ON');
+      await migrateDatabase(connection);
+      isMigrated = true;
+    }
+    return connection;
+  }
+
+  function enqueueTask<Result>(task: DatabaseTask<Result>): Promise<Result> {
+    const result = queueTail.then(getMigratedConnection).then(task);
+    // The caller receives the rejection through `result`; the queue continues.
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: enqueueTask,
+    write: task => enqueueTask(migrated => runTransaction(migrated, task)),
+  };
+}

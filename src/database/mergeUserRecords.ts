@@ -1,0 +1,37 @@
+import type { UserRecords } from '../domain/userRecords';
+import type { SqlConnection } from './connection';
+import { recomputeActivityDays } from './repositories/activityDays';
+import { writeAssessmentResults } from './repositories/assessmentResults';
+import { writeEditorDrafts } from './repositories/editorDrafts';
+import { writeFavouriteQuotes } from './repositories/favouriteQuotes';
+import { writeJournalEntries } from './repositories/journalEntries';
+import { writeMoodEntries } from './repositories/moodEntries';
+import { writePracticeAttempts } from './repositories/practiceAttempts';
+import { writeSessionCompletions } from './repositories/sessionCompletions';
+import { writeSessionDrafts } from './repositories/sessionDrafts';
+import { writeThoughtRecords } from './repositories/thoughtRecords';
+
+/** Merges `records` by id. The newer `updatedAt` wins; without one, the stored row stays. */
+export async function mergeUserRecords(
+  connection: SqlConnection,
+  records: UserRecords
+): Promise<void> {
+  await writeAssessmentResults(connection, records.assessmentResults);
+  await writeSessionCompletions(connection, records.sessionCompletions);
+  await writeThoughtRecords(connection, records.thoughtRecords, 'keepNewer');
+  await writeMoodEntries(connection, records.moodEntries, 'keepNewer');
+  await writeJournalEntries(connection, records.journalEntries, 'keepNewer');
+  await writeFavouriteQuotes(connection, records.favouriteQuotes);
+  await writePracticeAttempts(connection, records.practiceAttempts);
+  await writeSessionDrafts(connection, records.sessionDrafts, 'keepNewer');
+  await writeEditorDrafts(connection, records.editorDrafts, 'keepNewer');
+  await recomputeActivityDays(
+    connection,
+    [
+      ...records.sessionCompletions,
+      ...records.thoughtRecords,
+      ...records.moodEntries,
+      ...records.journalEntries,
+    ].map(record => record.localDate)
+  );
+}

@@ -1,0 +1,58 @@
+import { buildSearchText } from '../../domain/search';
+import type { ThoughtRecord } from '../../domain/thoughtRecord';
+import type { SqlConnection, StoredRow } from '../connection';
+import { insertRows, type ConflictPolicy } from '../insertRows';
+
+type RecordRow = StoredRow<ThoughtRecord, 'emotions' | 'distortionIds'>;
+
+const COLUMNS = `id, status, situation, automaticThought, emotions, distortionIds,
+  evidenceFor, evidenceAgainst, balancedThought, createdAt, updatedAt, localDate`;
+
+function parseRow(row: RecordRow): ThoughtRecord {
+  return {
+    ...row,
+    emotions: JSON.parse(row.emotions),
+    distortionIds: JSON.parse(row.distortionIds),
+  } as ThoughtRecord;
+}
+
+export function writeThoughtRecords(
+  connection: SqlConnection,
+  records: readonly ThoughtRecord[],
+  policy: ConflictPolicy
+): Promise<void> {
+  const rows = records.map(record => ({
+    ...record,
+    emotions: JSON.stringify(record.emotions),
+    distortionIds: JSON.stringify(record.distortionIds),
+    searchText: buildSearchText([
+      record.situation,
+      record.automaticThought,
+      record.balancedThought,
+      record.evidenceFor,
+      record.evidenceAgainst,
+      ...record.emotions.map(emotion => emotion.name),
+    ]),
+  }));
+  return insertRows(connection, 'thought_records', rows, policy);
+}
+
+export async function getThoughtRecord(
+  connection: SqlConnection,
+  id: string
+): Promise<ThoughtRecord | null> {
+  const [row] = await connection.selectRows<RecordRow>(
+    `SELECT ${COLUMNS} FROM thought_records WHERE id = ?`,
+    [id]
+  );
+  return row ? parseRow(row) : null;
+}
+
+export async function listThoughtRecords(
+  connection: SqlConnection
+): Promise<ThoughtRecord[]> {
+  const rows = await connection.selectRows<RecordRow>(
+    `SELECT ${COLUMNS} FROM thought_records ORDER BY sortKey`
+  );
+  return rows.map(parseRow);
+}

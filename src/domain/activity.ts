@@ -1,0 +1,50 @@
+import { getDayNumber, type LocalDate } from './localDate';
+
+export type ActivityKind = 'session' | 'mood' | 'thought' | 'journal';
+
+export interface ActivityDay {
+  date: LocalDate;
+  kinds: ActivityKind[];
+}
+
+export interface StreakSummary {
+  currentStreak: number;
+  bestStreak: number;
+  /** Active days among the `RECENT_DAY_COUNT` days that end today. */
+  recentActiveDayCount: number;
+  isTodayActive: boolean;
+}
+
+export const RECENT_DAY_COUNT = 30;
+
+/**
+ * Summarises `activeDates`, which are distinct and ascending. The current streak
+ * ends at `today`, or at the previous day if `today` is inactive. A date after
+ * `today` counts for the best streak only.
+ */
+export function summariseStreak(
+  activeDates: readonly LocalDate[],
+  today: LocalDate
+): StreakSummary {
+  const todayNumber = getDayNumber(today);
+  const summary: StreakSummary = {
+    currentStreak: 0,
+    bestStreak: 0,
+    recentActiveDayCount: 0,
+    isTodayActive: false,
+  };
+  let runLength = 0;
+  let previousDayNumber = -Infinity;
+  for (const dayNumber of activeDates.map(getDayNumber)) {
+    runLength = dayNumber === previousDayNumber + 1 ? runLength + 1 : 1;
+    previousDayNumber = dayNumber;
+    summary.bestStreak = Math.max(summary.bestStreak, runLength);
+
+    const ageInDays = todayNumber - dayNumber;
+    if (ageInDays < 0) continue;
+    if (ageInDays === 0) summary.isTodayActive = true;
+    if (ageInDays <= 1) summary.currentStreak = runLength;
+    if (ageInDays < RECENT_DAY_COUNT) summary.recentActiveDayCount += 1;
+  }
+  return summary;
+}

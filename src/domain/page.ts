@@ -1,0 +1,5 @@
+export interface Page<Item> {
+  items: Item[];
+  /** `null` on the last page. */
+  nextCursor: string | null;
+}

@@ -1,0 +1,14 @@
+import * as v from 'valibot';
+
+import { DISTORTION_IDS } from './distortion';
+import { idSchema, timestampSchema } from './fieldSchemas';
+
+export const practiceAttemptSchema = v.object({
+  id: idSchema,
+  itemId: idSchema,
+  answerId: v.picklist([...DISTORTION_IDS, 'undistorted']),
+  isCorrect: v.boolean(),
+  answeredAt: timestampSchema,
+});
+
+export type PracticeAttempt = v.InferOutput<typeof practiceAttemptSchema>;

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import { createIntegerSchema, timestampSchema } from './fieldSchemas';
+
+const MAX_QUOTE_ID = 1_000_000;
+
+export interface Quote {
+  /** Permanent, because favourites and bundled content refer to it. */
+  id: number;
+  text: string;
+  author: string;
+  source: string;
+}
+
+export const favouriteQuoteSchema = v.object({
+  quoteId: createIntegerSchema(0, MAX_QUOTE_ID),
+  savedAt: timestampSchema,
+});
+
+export type FavouriteQuote = v.InferOutput<typeof favouriteQuoteSchema>;

@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  timestampSchema,
+} from './fieldSchemas';
+import { LONG_TEXT_LIMIT } from './text';
+
+const MAX_STEP_INDEX = 1_000;
+
+/** Prompt answers, keyed by step id. */
+export const sessionAnswersSchema = v.record(
+  v.string(),
+  createTextSchema(LONG_TEXT_LIMIT)
+);
+
+export const sessionCompletionSchema = v.object({
+  id: idSchema,
+  sessionId: idSchema,
+  completedAt: timestampSchema,
+  localDate: localDateSchema,
+  answers: sessionAnswersSchema,
+});
+
+/** Checks shape only, because a draft may hold text over the limit. */
+export const sessionDraftSchema = v.object({
+  sessionId: idSchema,
+  stepIndex: createIntegerSchema(0, MAX_STEP_INDEX),
+  answers: v.record(v.string(), v.string()),
+  updatedAt: timestampSchema,
+});
+
+export type SessionAnswers = v.InferOutput<typeof sessionAnswersSchema>;
+export type SessionCompletion = v.InferOutput<typeof sessionCompletionSchema>;
+export type SessionDraft = v.InferOutput<typeof sessionDraftSchema>;

@@ -1,0 +1,4 @@
+// TODO: placeholder.
+export function TimePicker(): null {
+  return null;
+}

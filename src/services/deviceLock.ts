@@ -1,0 +1,4 @@
+import type { DeviceLock } from './types';
+
+// TODO: placeholder.
+export const deviceLock = {} as DeviceLock;

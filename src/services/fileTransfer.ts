@@ -1,0 +1,4 @@
+import type { FileTransfer } from './types';
+
+// TODO: placeholder.
+export const fileTransfer = {} as FileTransfer;

@@ -1,0 +1,4 @@
+import type { WidgetStore } from './types';
+
+// TODO: placeholder.
+export const widgetStore = {} as WidgetStore;

@@ -1,0 +1,4 @@
+import type { StartListening } from '../store';
+
+// TODO: placeholder.
+export function startReminderListener(_startListening: StartListening): void {}
