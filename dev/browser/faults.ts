@@ -1,0 +1,35 @@
+import type { SqlConnection } from '../../src/database/connection';
+import { openSqliteConnection } from '../../src/services/sqliteConnection';
+import { interceptConnection } from '../fakes/interceptConnection';
+
+// Startup and the widget listener read these two tables before any screen does.
+const SCREEN_READ = /^SELECT(?![^]*FROM (settings|widget_config))/;
+
+// An autosave precedes most saves, and would otherwise consume the failure.
+const RECORD_WRITE =
+  /^(INSERT INTO|UPDATE|DELETE FROM) (?!editor_drafts|session_drafts)/;
+
+export const faults = {
+  /** `open`, `read`, `write` or `export`. It fails once. */
+  failingOperation: null as string | null,
+  /** Once set, the next read never ends, which holds a screen's loading state. */
+  suspendsReads: false,
+};
+
+export function throwIfFailing(operation: string): void {
+  if (faults.failingOperation !== operation) return;
+  faults.failingOperation = null;
+  throw new Error(`Injected failure of operation ${operation}`);
+}
+
+export async function openFaultyConnection(): Promise<SqlConnection> {
+  throwIfFailing('open');
+  return interceptConnection(await openSqliteConnection(), async sql => {
+    // After a scenario has opened the connection, the startup read fails instead.
+    throwIfFailing('open');
+    if (RECORD_WRITE.test(sql)) throwIfFailing('write');
+    if (!SCREEN_READ.test(sql)) return;
+    throwIfFailing('read');
+    if (faults.suspendsReads) await new Promise(() => undefined);
+  });
+}

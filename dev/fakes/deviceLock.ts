@@ -1,0 +1,29 @@
+import type {
+  AuthenticationResult,
+  DeviceLock,
+} from '../../src/services/types';
+
+interface FakeDeviceLock extends DeviceLock {
+  /** The results of the next prompts, in order. After these, prompts succeed. */
+  queuedResults: AuthenticationResult[];
+  promptCount: number;
+  isSwitcherProtected: boolean;
+}
+
+export function createFakeDeviceLock(
+  queuedResults: AuthenticationResult[] = []
+): FakeDeviceLock {
+  const lock: FakeDeviceLock = {
+    queuedResults,
+    promptCount: 0,
+    isSwitcherProtected: false,
+    async authenticateUser() {
+      lock.promptCount += 1;
+      return lock.queuedResults.shift() ?? 'succeeded';
+    },
+    async setSwitcherProtection(isEnabled) {
+      lock.isSwitcherProtected = isEnabled;
+    },
+  };
+  return lock;
+}

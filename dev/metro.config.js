@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite and Skia run as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+config.watchFolders.push(
+  path.join(__dirname, '../src'),
+  path.join(__dirname, '../assets')
+);
+
+module.exports = config;

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '../../hooks/useAction';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { IconTile } from './IconTile';
+import { InlineError } from './InlineError';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  message: string;
+  /** Defaults to "Delete". */
+  confirmLabel?: string;
+  /** Defaults to a message that nothing has changed. */
+  failureMessage?: string;
+  isConfirmDisabled?: boolean;
+  /** If it rejects, the sheet stays open with a retry. Otherwise `onClose` follows. */
+  onConfirm: () => Promise<unknown>;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Confirms a destructive action. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  failureMessage,
+  isConfirmDisabled = false,
+  onConfirm,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const confirmation = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet
+      title={title}
+      leading={<IconTile icon="trash" accent="red" />}
+      onClose={onClose}
+    >
+      <AppText tone="secondary">{message}</AppText>
+      {children}
+      {confirmation.hasFailed && (
+        <InlineError
+          message={failureMessage ?? t('deleteFailed')}
+          onRetry={confirmation.retry}
+        />
+      )}
+      <ButtonRow>
+        <Button label={t('cancel')} variant="secondary" onPress={onClose} />
+        <Button
+          label={confirmLabel ?? t('delete')}
+          variant="danger"
+          isDisabled={isConfirmDisabled}
+          onPress={confirmation.run}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

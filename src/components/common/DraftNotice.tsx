@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAction } from '../../hooks/useAction';
+import { layoutStyles, RADII, SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { InlineError } from './InlineError';
+import { TextButton } from './TextButton';
+
+interface Props {
+  onDiscard: () => Promise<unknown>;
+}
+
+/** Says that an editor resumed a draft. It confirms a discard inline, so it works in a sheet too. */
+export function DraftNotice({ onDiscard }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { accents } = useTheme();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useAction(onDiscard);
+
+  if (discard.hasFailed) {
+    return <InlineError message={t('deleteFailed')} onRetry={discard.retry} />;
+  }
+
+  const backgroundColor = accents[isConfirming ? 'red' : 'blue'].tint;
+  return (
+    <View style={[layoutStyles.spacedRow, styles.notice, { backgroundColor }]}>
+      <AppText variant="label" aria-live="polite" style={styles.message}>
+        {t(isConfirming ? 'editorDraft.confirm' : 'editorDraft.resumed')}
+      </AppText>
+      {isConfirming ? (
+        // Keep takes the position of Discard, so a double tap discards nothing.
+        <View style={styles.choices}>
+          <TextButton
+            label={t('editorDraft.confirmDiscard')}
+            accent="red"
+            onPress={discard.run}
+          />
+          <TextButton
+            label={t('editorDraft.keep')}
+            onPress={() => setIsConfirming(false)}
+          />
+        </View>
+      ) : (
+        <TextButton
+          label={t('editorDraft.discard')}
+          onPress={() => setIsConfirming(true)}
+          style={styles.trailing}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.lg, borderRadius: RADII.field },
+  message: { flexShrink: 1, paddingVertical: SPACING.sm },
+  choices: { flexDirection: 'row', gap: SPACING.lg, marginLeft: 'auto' },
+  trailing: { marginLeft: 'auto' },
+});

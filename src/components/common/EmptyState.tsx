@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+interface Props {
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  actionLabel: string;
+  onAction: () => void;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  actionLabel,
+  onAction,
+}: Props): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View aria-hidden style={styles.illustration}>
+        {illustration}
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText tone="secondary" isCentered style={styles.message}>
+        {message}
+      </AppText>
+      <Button label={actionLabel} onPress={onAction} style={styles.action} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xl,
+  },
+  illustration: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginBottom: SPACING.lg,
+  },
+  message: { maxWidth: 330 },
+  action: { marginTop: SPACING.md, maxWidth: '100%' },
+});

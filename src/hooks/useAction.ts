@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+
+export interface Action<Arguments extends unknown[] = []> {
+  /** Never rejects. A call during a run is ignored, so a double tap acts once. */
+  run(...taskArguments: Arguments): Promise<void>;
+  /** Runs the task again with the arguments of the failed run. */
+  retry(): Promise<void>;
+  isRunning: boolean;
+  hasFailed: boolean;
+}
+
+/** Tracks a user-initiated `task` that can fail, such as a save. */
+export function useAction<Arguments extends unknown[]>(
+  task: (...taskArguments: Arguments) => Promise<unknown>
+): Action<Arguments> {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const [failedArguments, setFailedArguments] = useState<Arguments | null>(
+    null
+  );
+
+  async function run(...taskArguments: Arguments): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setFailedArguments(null);
+    try {
+      await task(...taskArguments);
+    } catch {
+      setFailedArguments(taskArguments);
+    }
+    isRunningRef.current = false;
+    setIsRunning(false);
+  }
+
+  async function retry(): Promise<void> {
+    if (failedArguments) await run(...failedArguments);
+  }
+
+  return { run, retry, isRunning, hasFailed: failedArguments !== null };
+}

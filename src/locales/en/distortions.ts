@@ -1,0 +1,1 @@
+export const distortions = {} as const;

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+
+import { NavigationHeader } from '../../components/common/NavigationHeader';
+import { Screen } from '../../components/common/Screen';
+
+// TODO: placeholder.
+export function AssessmentScreen(): ReactNode {
+  return (
+    <Screen header={<NavigationHeader title="Assessment" />}>{null}</Screen>
+  );
+}

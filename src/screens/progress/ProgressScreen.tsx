@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { NavigationHeader } from '../../components/common/NavigationHeader';
+import { Screen } from '../../components/common/Screen';
+
+// TODO: placeholder.
+export function ProgressScreen(): ReactNode {
+  return <Screen header={<NavigationHeader title="Progress" />}>{null}</Screen>;
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { NavigationHeader } from '../../components/common/NavigationHeader';
+import { Screen } from '../../components/common/Screen';
+
+// TODO: placeholder.
+export function SessionCompleteScreen(): ReactNode {
+  return (
+    <Screen header={<NavigationHeader title="SessionComplete" />}>
+      {null}
+    </Screen>
+  );
+}

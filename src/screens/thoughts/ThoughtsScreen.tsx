@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { NavigationHeader } from '../../components/common/NavigationHeader';
+import { Screen } from '../../components/common/Screen';
+
+// TODO: placeholder.
+export function ThoughtsScreen(): ReactNode {
+  return <Screen header={<NavigationHeader title="Thoughts" />}>{null}</Screen>;
+}

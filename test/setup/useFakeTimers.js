@@ -1,0 +1,5 @@
+require('react-native-reanimated').setUpTests();
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});

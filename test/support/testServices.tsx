@@ -1,0 +1,43 @@
+import { TextInput } from 'react-native';
+
+import { createFakeDeviceLock } from '../../dev/fakes/deviceLock';
+import { createFakeNotifier } from '../../dev/fakes/notifier';
+import { createFakeWidgetStore } from '../../dev/fakes/widgetStore';
+import { flagStore } from '../../src/services/flagStore';
+import { createTestDatabase } from './testDatabase';
+
+/** Follows Jest's fake time. Assign `timeZone` to change zone. */
+function createFakeClock(timeZone) {
+  const clock = {
+    timeZone,
+    getNow: () => new Date(),
+    getTimeZone: () => clock.timeZone,
+  };
+  return clock;
+}
+
+function FakeTimePicker({ time, label, onChange }) {
+  return <TextInput aria-label={label} value={time} onChangeText={onChange} />;
+}
+
+export function createTestServices(timeZone = 'Europe/London') {
+  return {
+    database: createTestDatabase(),
+    flagStore: { ...flagStore },
+    clock: createFakeClock(timeZone),
+    deviceLocale: {
+      getRegionCode: () => 'GB',
+      getFirstWeekday: () => 1,
+      uses24HourClock: () => true,
+    },
+    notifier: createFakeNotifier(),
+    fileTransfer: {
+      shareFile: jest.fn(async () => undefined),
+      pickFile: jest.fn(async () => null),
+      deleteCachedFiles: jest.fn(async () => undefined),
+    },
+    widgetStore: createFakeWidgetStore(),
+    deviceLock: createFakeDeviceLock(),
+    TimePicker: FakeTimePicker,
+  };
+}
