@@ -23,3 +23,7 @@ export const userRecordsSchema = v.object({
 });
 
 export type UserRecords = v.InferOutput<typeof userRecordsSchema>;
+export type CollectionName = keyof UserRecords;
+
+export const COLLECTION_NAMES: readonly CollectionName[] =
+  v.keyof(userRecordsSchema).options;

@@ -59,6 +59,7 @@ export function ConfirmSheet({
           label={confirmLabel ?? t('delete')}
           variant="danger"
           isDisabled={isConfirmDisabled}
+          isBusy={confirmation.isRunning}
           onPress={confirmation.run}
         />
       </ButtonRow>
