@@ -51,3 +51,9 @@ export interface Distortion {
   sessionId: string;
   practiceItems: PracticeItem[];
 }
+
+/** Counts of thought records, in either status. */
+export interface DistortionCounts {
+  recordCount: number;
+  countsById: Record<DistortionId, number>;
+}

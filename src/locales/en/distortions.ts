@@ -1,1 +1,40 @@
-export const distortions = {} as const;
+export const distortions = {
+  recordCount_one: '1 record',
+  recordCount_other: '{{count, number}} records',
+  countsFailed: 'Your record counts didn’t load.',
+  overline: 'Distortion {{position}} of {{total}}',
+  askYourself: 'Ask yourself',
+  listenFor: 'Listen for',
+  examples: {
+    title: 'In real life',
+    balanced: 'A balanced thought',
+    previous: 'Previous example',
+    next: 'Next example',
+    announcement:
+      '{{position}} of {{total}}. {{situation}} {{thought}} A balanced thought: {{balancedThought}}',
+  },
+  whyTempting: 'Why it’s tempting',
+  cost: 'What it costs',
+  moreQuestions: 'Three more questions',
+  tryThis: 'Try this',
+  whenTrue: 'When it’s simply true',
+  confusedWith: 'Often confused with',
+  goFurther: 'Go further',
+  session: '{{path}} · Session {{order}} · {{minutes}} min',
+  usage: {
+    title: 'In your own thinking',
+    noRecords: 'No records yet',
+    notUsed: 'In none of your records',
+    onlyRecord: 'In your only record',
+    share: 'In {{usedCount, number}} of your {{recordCount, number}} records',
+    hint: 'When you complete a thought record with this distortion, your balanced thought is kept here.',
+    caption: 'Your balanced thought · {{date}}',
+    seeAll: 'See all your balanced thoughts',
+  },
+  balancedThoughts: {
+    title: 'Your balanced thoughts',
+    emptyTitle: 'None here yet',
+  },
+  practise: 'Practise this one',
+  useInRecord: 'Use in a thought record',
+} as const;
