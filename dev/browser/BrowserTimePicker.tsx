@@ -21,6 +21,7 @@ export function BrowserTimePicker({
       onChange={({ target }) => target.value && onChange(target.value)}
       onKeyDown={({ key }) => key === 'Enter' && onClose()}
       style={{
+        marginBlock: SPACING.xs,
         padding: SPACING.md,
         border: 0,
         borderRadius: RADII.field,

@@ -5,7 +5,9 @@ import type {
 } from '../../src/services/types';
 
 interface FakeNotifier extends Notifier {
+  /** Assign it to imitate a change in the system settings. */
   permission: NotificationPermission;
+  requestCount: number;
   schedule: {
     time: LocalTime;
     messages: readonly string[];
@@ -13,18 +15,17 @@ interface FakeNotifier extends Notifier {
   } | null;
 }
 
-/** Keeps the schedule in memory. The first permission request returns `promptAnswer`. */
+/** Keeps the schedule in memory. */
 export function createFakeNotifier(
-  promptAnswer: NotificationPermission = 'granted'
+  permission: NotificationPermission = 'granted'
 ): FakeNotifier {
   const notifier: FakeNotifier = {
-    permission: 'undetermined',
+    permission,
+    requestCount: 0,
     schedule: null,
     getPermission: async () => notifier.permission,
     async requestPermission() {
-      if (notifier.permission === 'undetermined') {
-        notifier.permission = promptAnswer;
-      }
+      notifier.requestCount += 1;
       return notifier.permission;
     },
     async scheduleDaily(time, messages, startDate) {

@@ -27,10 +27,12 @@ export interface DeviceLocale {
   uses24HourClock(): boolean;
 }
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+/** `denied` includes a permission that has not been requested yet. */
+export type NotificationPermission = 'granted' | 'denied';
 
 export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
+  /** Shows the system prompt, if the system still allows one. */
   requestPermission(): Promise<NotificationPermission>;
   /** Replaces the schedule with one reminder a day at `time`, from `startDate`. */
   scheduleDaily(
@@ -38,6 +40,7 @@ export interface Notifier {
     messages: readonly string[],
     startDate: LocalDate
   ): Promise<void>;
+  /** Also dismisses the reminders that were already delivered. */
   cancelAll(): Promise<void>;
 }
 
@@ -70,10 +73,15 @@ export interface WidgetStore {
   clearState(): Promise<void>;
 }
 
-/** `unavailable` means that the device has no passcode or biometrics. */
-export type AuthenticationResult = 'succeeded' | 'cancelled' | 'unavailable';
+/**
+ * `unavailable` means that the device has no passcode or biometrics, and `failed`
+ * that the prompt refused the user or could not be shown.
+ */
+export type AuthenticationResult =
+  'succeeded' | 'cancelled' | 'failed' | 'unavailable';
 
 export interface DeviceLock {
+  /** Never rejects. */
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
   /** Hides the app's content in the app switcher. */
   setSwitcherProtection(isEnabled: boolean): Promise<void>;

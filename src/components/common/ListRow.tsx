@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layoutStyles, SIZES, SPACING } from '../../theme/layout';
+import { getMaxFontScale } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+// Fits a ten-letter word at the default text size.
+const MIN_TEXT_WIDTH = 78;
 
 interface Props {
   title: string;
@@ -15,6 +19,7 @@ interface Props {
   onPress?: () => void;
 }
 
+/** With large text, `trailing` moves to a second line before a word would break. */
 export function ListRow({
   title,
   subtitle,
@@ -24,10 +29,12 @@ export function ListRow({
     <Icon name="chevron-forward" size={18} tone="secondary" />
   ),
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, getMaxFontScale('bodySemibold'));
   const content = (
     <>
       {leading}
-      <View style={layoutStyles.fill}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
         <AppText variant="bodySemibold">{title}</AppText>
         {subtitle !== undefined && (
           <AppText variant="label" tone="secondary">
@@ -49,5 +56,12 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm + 2 },
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.sm + 2,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
