@@ -6,16 +6,24 @@ import {
   idSchema,
   localDateSchema,
   timestampSchema,
+  type SaveTime,
 } from './fieldSchemas';
-import { LABEL_LIMIT, LONG_TEXT_LIMIT } from './text';
+import {
+  deduplicateLabels,
+  LABEL_LIMIT,
+  LONG_TEXT_LIMIT,
+  trimToNull,
+} from './text';
 
 export const MOODS = [1, 2, 3, 4, 5] as const;
+
+const noteSchema = createTextSchema(LONG_TEXT_LIMIT);
 
 export const moodEntrySchema = v.object({
   id: idSchema,
   mood: v.picklist(MOODS),
   tags: v.array(createRequiredTextSchema(LABEL_LIMIT)),
-  note: v.nullish(createTextSchema(LONG_TEXT_LIMIT), null),
+  note: v.nullish(noteSchema, null),
   at: timestampSchema,
   /** `null` until the entry is edited. */
   updatedAt: v.nullish(timestampSchema, null),
@@ -31,6 +39,40 @@ export const moodFormSchema = v.object({
   note: v.string(),
 });
 
+export const validMoodFormSchema = v.object({
+  ...moodFormSchema.entries,
+  mood: moodEntrySchema.entries.mood,
+  pendingTag: createTextSchema(LABEL_LIMIT),
+  note: noteSchema,
+});
+
 export type Mood = (typeof MOODS)[number];
 export type MoodEntry = v.InferOutput<typeof moodEntrySchema>;
 export type MoodForm = v.InferOutput<typeof moodFormSchema>;
+
+export interface MoodListItem extends Pick<
+  MoodEntry,
+  'id' | 'tags' | 'at' | 'localDate'
+> {
+  /** `null` in an editor draft that has no mood yet. */
+  mood: Mood | null;
+  excerpt: string;
+}
+
+/** An edit keeps the `at` and `localDate` of `storedEntry`. */
+export function buildMoodEntry(
+  id: string,
+  form: MoodForm,
+  storedEntry: MoodEntry | null,
+  saveTime: SaveTime
+): MoodEntry {
+  return v.parse(moodEntrySchema, {
+    id,
+    mood: form.mood,
+    tags: deduplicateLabels([...form.tags, form.pendingTag]),
+    note: trimToNull(form.note),
+    at: storedEntry?.at ?? saveTime.timestamp,
+    updatedAt: storedEntry ? saveTime.timestamp : null,
+    localDate: storedEntry?.localDate ?? saveTime.localDate,
+  });
+}

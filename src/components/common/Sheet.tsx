@@ -1,28 +1,17 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { layoutStyles, SPACING } from '../../theme/layout';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { SPACING } from '../../theme/layout';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
-import { AdjustSheetCountContext, IsInSheetContext } from './sheetContexts';
-
-interface Props {
-  title: string;
-  /** Shown before the title. */
-  leading?: ReactNode;
-  /** Must unmount the sheet. Called on Close, Back, a drag, a backdrop tap or navigation. */
-  onClose: () => void;
-  children: ReactNode;
-}
+import { SheetContent, type SheetProps } from './SheetContent';
+import { AdjustSheetCountContext } from './sheetContexts';
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet(props: Props): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const adjustSheetCount = use(AdjustSheetCountContext);
@@ -59,6 +48,7 @@ export function Sheet(props: Props): ReactNode {
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      keyboardBlurBehavior="restore"
       topInset={top + SPACING.sm}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
@@ -69,36 +59,3 @@ export function Sheet(props: Props): ReactNode {
     </BottomSheetModal>
   );
 }
-
-function SheetContent({ title, leading, onClose, children }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View
-        testID="sheet"
-        role="dialog"
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[
-          layoutStyles.column,
-          styles.content,
-          { paddingBottom: bottom + SPACING.lg },
-        ]}
-      >
-        <View style={layoutStyles.row}>
-          {leading}
-          <AppText role="heading" variant="heading" style={layoutStyles.fill}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </View>
-        <IsInSheetContext value>{children}</IsInSheetContext>
-      </View>
-    </BottomSheetScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingTop: SPACING.xs },
-});

@@ -1,1 +1,30 @@
-export const mood = {} as const;
+export const mood = {
+  question: 'How are you doing?',
+  names: {
+    rough: 'Rough',
+    low: 'Low',
+    okay: 'Okay',
+    good: 'Good',
+    great: 'Great',
+  },
+  checkIn: 'Check in',
+  resumeDraft: 'Finish your unsaved check-in',
+  editor: {
+    editTitle: 'Your check-in',
+    moodLabel: 'Your mood',
+    moodRequired: 'Pick the face that comes closest.',
+    tagsTitle: 'What’s behind it?',
+    ownTagLabel: 'Your own tag',
+    tagTooLong: 'Your tag is too long to save.',
+    noteLabel: 'Note',
+    noteTooLong: 'Your note is too long to save.',
+    notePlaceholder: 'Add a note (optional)',
+    save: 'Save check-in',
+    saved: 'Check-in saved',
+    delete: 'Delete check-in',
+    deleteTitle: 'Delete this check-in?',
+    deleteMessage:
+      'It will be removed from this phone. There is no cloud copy.',
+    deleted: 'Check-in deleted',
+  },
+} as const;
