@@ -9,9 +9,11 @@ import {
   localDateSchema,
   timestampSchema,
 } from './fieldSchemas';
-import { LABEL_LIMIT, LONG_TEXT_LIMIT } from './text';
+import { isBlank, LABEL_LIMIT, LONG_TEXT_LIMIT } from './text';
 
-const intensitySchema = createIntegerSchema(0, 100);
+export const MAX_INTENSITY = 100;
+
+const intensitySchema = createIntegerSchema(0, MAX_INTENSITY);
 const optionalTextSchema = createTextSchema(LONG_TEXT_LIMIT);
 const requiredTextSchema = createRequiredTextSchema(LONG_TEXT_LIMIT);
 
@@ -62,6 +64,47 @@ export const thoughtRecordFormSchema = v.object({
   balancedThought: v.string(),
 });
 
+const draftSubmissionSchema = v.object({
+  ...thoughtRecordFormSchema.entries,
+  status: v.literal('draft'),
+  situation: requiredTextSchema,
+  automaticThought: requiredTextSchema,
+  // A restored file may omit `after`; the editor never does.
+  emotions: v.array(
+    v.object({ ...emotionSchema.entries, after: v.nullable(intensitySchema) })
+  ),
+  pendingEmotionName: createTextSchema(LABEL_LIMIT),
+  evidenceFor: optionalTextSchema,
+  evidenceAgainst: optionalTextSchema,
+  balancedThought: optionalTextSchema,
+});
+
+const completeSubmissionSchema = v.pipe(
+  v.object({
+    ...draftSubmissionSchema.entries,
+    status: v.literal('complete'),
+    balancedThought: requiredTextSchema,
+  }),
+  v.forward(
+    v.check(
+      form => form.emotions.length > 0 || !isBlank(form.pendingEmotionName),
+      'Expected an item in emotions or a non-blank pendingEmotionName'
+    ),
+    ['emotions']
+  )
+);
+
+/** The editor's values with the `status` that they are saved as. */
+export const thoughtRecordSubmissionSchema = v.variant('status', [
+  draftSubmissionSchema,
+  completeSubmissionSchema,
+]);
+
 export type Emotion = v.InferOutput<typeof emotionSchema>;
 export type ThoughtRecord = v.InferOutput<typeof thoughtRecordSchema>;
 export type ThoughtRecordForm = v.InferOutput<typeof thoughtRecordFormSchema>;
+export type ThoughtRecordStatus = ThoughtRecord['status'];
+
+export interface ThoughtRecordSubmission extends ThoughtRecordForm {
+  status: ThoughtRecordStatus;
+}

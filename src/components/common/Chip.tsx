@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
+  accessibilityLabel?: string;
   accent?: AccentName;
   leading?: ReactNode;
   /** Makes a pressable chip a checkbox. */
@@ -20,6 +21,7 @@ interface Props {
 /** A 36-point pill inside a 44-point touch target. Lay chips out with `ChipGroup`. */
 export function Chip({
   label,
+  accessibilityLabel = label,
   accent,
   leading,
   isSelected,
@@ -46,7 +48,7 @@ export function Chip({
   return (
     <Touchable
       role={isCheckbox ? 'checkbox' : 'button'}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       isChoice={isCheckbox}
       onPress={onPress}

@@ -23,6 +23,8 @@ interface Props {
   /** The form owns this text, so that it is autosaved and included on save. */
   pendingLabel: string;
   onChangePendingLabel: (label: string) => void;
+  /** Chips that follow the labels. */
+  children?: ReactNode;
 }
 
 /** Multi-select chips plus the user's own label, for emotions and mood tags. */
@@ -33,6 +35,7 @@ export function LabelPicker({
   fieldLabel,
   pendingLabel,
   onChangePendingLabel,
+  children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
@@ -70,6 +73,7 @@ export function LabelPicker({
             onPress={() => toggleLabel(label)}
           />
         ))}
+        {children}
         {!isFieldVisible && (
           <Chip
             label={t('labelPicker.addOwn')}

@@ -16,6 +16,8 @@ interface Props {
   minimum?: number;
   accent?: AccentName;
   onChange: (value: number) => void;
+  /** A control at the end of the label's row. */
+  trailing?: ReactNode;
 }
 
 const MAXIMUM = 100;
@@ -29,18 +31,22 @@ export function LabelledSlider({
   minimum = 0,
   accent = 'blue',
   onChange,
+  trailing,
 }: Props): ReactNode {
   const { colors, accents } = useTheme();
   return (
     <View>
-      <View style={layoutStyles.row}>
-        <AppText variant="label" style={layoutStyles.fill}>
+      <View style={layoutStyles.spacedRow}>
+        <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
         <AppText variant="labelSemibold">{valueText}</AppText>
+        {trailing}
       </View>
       <Slider
         accessibilityLabel={accessibilityLabel}
+        // Unlike View, the native slider does not translate its aria props.
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={minimum}
         aria-valuemax={MAXIMUM}
         aria-valuenow={value}
@@ -62,5 +68,6 @@ export function LabelledSlider({
 }
 
 const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexShrink: 1 },
   slider: { height: SIZES.touchTarget, minHeight: SIZES.touchTarget },
 });

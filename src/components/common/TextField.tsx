@@ -5,10 +5,10 @@ import { LONG_TEXT_LIMIT } from '../../domain/text';
 import { useLimitError } from '../../hooks/useLimitError';
 import { RADII, SIZES, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
-import { AppText } from './AppText';
 import type { AppTextInputProps } from './AppTextInput';
 import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
 import { FreeTextInput } from './FreeTextInput';
 
 interface Props extends Omit<AppTextInputProps, 'onBlur'> {
@@ -44,16 +44,7 @@ export function TextField({
 
   return (
     <View style={[styles.field, containerStyle]}>
-      {!isLabelHidden && (
-        <View>
-          <AppText variant="bodySemibold">{label}</AppText>
-          {hint !== undefined && (
-            <AppText variant="label" tone="secondary">
-              {hint}
-            </AppText>
-          )}
-        </View>
-      )}
+      {!isLabelHidden && <FieldLabel label={label} hint={hint} />}
       <FreeTextInput
         aria-label={label}
         onFocus={event => {

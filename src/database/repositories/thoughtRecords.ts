@@ -1,7 +1,13 @@
+import type { Page } from '../../domain/page';
 import { buildSearchText } from '../../domain/search';
 import type { ThoughtRecord } from '../../domain/thoughtRecord';
+import {
+  createThoughtListItem,
+  type ThoughtListItem,
+} from '../../domain/thoughtRecordListItem';
 import type { SqlConnection, StoredRow } from '../connection';
 import { insertRows, type ConflictPolicy } from '../insertRows';
+import { selectPage, type PageRequest } from '../selectPage';
 
 type RecordRow = StoredRow<ThoughtRecord, 'emotions' | 'distortionIds'>;
 
@@ -46,6 +52,19 @@ export async function getThoughtRecord(
     [id]
   );
   return row ? parseRow(row) : null;
+}
+
+export function getThoughtRecordPage(
+  connection: SqlConnection,
+  request: PageRequest
+): Promise<Page<ThoughtListItem>> {
+  return selectPage(
+    connection,
+    `SELECT sortKey, ${COLUMNS} FROM thought_records`,
+    request,
+    (row: RecordRow) =>
+      createThoughtListItem(parseRow(row), request.searchWords)
+  );
 }
 
 export async function listThoughtRecords(

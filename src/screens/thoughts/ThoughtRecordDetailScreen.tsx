@@ -1,13 +1,79 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
+import { PendingScreen } from '../../components/common/PendingScreen';
 import { Screen } from '../../components/common/Screen';
+import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { DeleteRecordButton } from '../../components/thoughts/DeleteRecordButton';
+import { EvidenceCard } from '../../components/thoughts/EvidenceCard';
+import { IntensityCard } from '../../components/thoughts/IntensityCard';
+import { ReframeCard } from '../../components/thoughts/ReframeCard';
+import { SituationHeading } from '../../components/thoughts/SituationHeading';
+import type { StackScreenProps } from '../../navigation/routes';
+import {
+  useDeleteThoughtRecordMutation,
+  useGetThoughtRecordQuery,
+} from '../../store/thoughtRecordsApi';
+import { layoutStyles } from '../../theme/layout';
+import { MissingRecordScreen } from './MissingRecordScreen';
 
-// TODO: placeholder.
-export function ThoughtRecordDetailScreen(): ReactNode {
+export function ThoughtRecordDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ThoughtRecordDetail'>): ReactNode {
+  const { recordId } = route.params;
+  const { t } = useTranslation('thoughts');
+  const [deleteThoughtRecord] = useDeleteThoughtRecordMutation();
+  const query = useGetThoughtRecordQuery(recordId);
+  const record = query.currentData;
+
+  function openEditor(): void {
+    navigation.navigate('ThoughtRecordEditor', { recordId });
+  }
+
+  async function deleteRecord(): Promise<void> {
+    await deleteThoughtRecord(recordId).unwrap();
+    navigation.goBack();
+  }
+
+  if (query.isError || record === undefined) {
+    return <PendingScreen query={query} />;
+  }
+  if (record === null) return <MissingRecordScreen />;
   return (
-    <Screen header={<NavigationHeader title="ThoughtRecordDetail" />}>
-      {null}
+    <Screen
+      header={
+        <NavigationHeader>
+          <View style={layoutStyles.fill} />
+          <IconButton
+            icon="create-outline"
+            label={t('detail.edit')}
+            onPress={openEditor}
+          />
+          <DeleteRecordButton onDelete={deleteRecord} />
+        </NavigationHeader>
+      }
+      footer={
+        record.status === 'draft' && (
+          <Button label={t('detail.resumeDraft')} onPress={openEditor} />
+        )
+      }
+    >
+      <ScreenScrollView>
+        <SituationHeading record={record} />
+        <ReframeCard
+          record={record}
+          onOpenDistortion={distortionId =>
+            navigation.navigate('Distortion', { distortionId })
+          }
+        />
+        <IntensityCard emotions={record.emotions} />
+        <EvidenceCard record={record} />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,13 +1,46 @@
 import type { ReactNode } from 'react';
 
-import { NavigationHeader } from '../../components/common/NavigationHeader';
-import { Screen } from '../../components/common/Screen';
+import { PendingScreen } from '../../components/common/PendingScreen';
+import type { ThoughtRecord } from '../../domain/thoughtRecord';
+import { useEditorRequest } from '../../hooks/useEditorRequest';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useLoadThoughtRecordEditorQuery } from '../../store/thoughtRecordsApi';
+import { ThoughtRecordEditor } from './ThoughtRecordEditor';
 
-// TODO: placeholder.
-export function ThoughtRecordEditorScreen(): ReactNode {
+export function ThoughtRecordEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ThoughtRecordEditor'>): ReactNode {
+  const { recordId, distortionId, isSessionStep = false } = route.params ?? {};
+  const [request, reopenEditor] = useEditorRequest({
+    recordId,
+    startsNewRecord: isSessionStep || distortionId !== undefined,
+  });
+  const query = useLoadThoughtRecordEditorQuery(request);
+
+  function isOpenedFromDetail(): boolean {
+    return navigation.getState().routes.at(-2)?.name === 'ThoughtRecordDetail';
+  }
+
+  function handleSaved(record: ThoughtRecord): void {
+    if (isSessionStep || record.status === 'draft' || isOpenedFromDetail()) {
+      navigation.goBack();
+    } else {
+      navigation.replace('ThoughtRecordDetail', { recordId: record.id });
+    }
+  }
+
+  if (!query.currentData) {
+    return <PendingScreen query={query} dismissIcon="close" />;
+  }
   return (
-    <Screen header={<NavigationHeader title="ThoughtRecordEditor" />}>
-      {null}
-    </Screen>
+    <ThoughtRecordEditor
+      key={request.requestId}
+      editorState={query.currentData}
+      initialDistortionId={distortionId}
+      onSaved={handleSaved}
+      onDeleted={() => navigation.pop(isOpenedFromDetail() ? 2 : 1)}
+      onDiscarded={reopenEditor}
+    />
   );
 }

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Emotion } from '../../domain/thoughtRecord';
+import {
+  clampIntensity,
+  replaceEmotion,
+} from '../../domain/thoughtRecordEmotions';
+import { SPACING } from '../../theme/layout';
+import { Chip } from '../common/Chip';
+import { FieldLabel } from '../common/FieldLabel';
+import { LabelledSlider } from '../common/LabelledSlider';
+
+interface Props {
+  emotions: readonly Emotion[];
+  onChange: (emotions: Emotion[]) => void;
+}
+
+/** Sets the `after` of each emotion. While it is unset, its slider rests at `before`. */
+export function ReratingField({ emotions, onChange }: Props): ReactNode {
+  const { t } = useTranslation('thoughts');
+
+  function rerateEmotion(emotion: Emotion, after: number | null): void {
+    onChange(replaceEmotion(emotions, { ...emotion, after }));
+  }
+
+  function renderSlider(emotion: Emotion): ReactNode {
+    const { name, before, after } = emotion;
+    const isUnchanged = after === before;
+    return (
+      <LabelledSlider
+        key={name}
+        label={name}
+        accessibilityLabel={t('intensity.after', { name })}
+        value={after ?? before}
+        valueText={
+          after === null
+            ? t('intensity.was', { before })
+            : t('intensity.change', { before, after })
+        }
+        accent={after === null ? 'neutral' : 'blue'}
+        onChange={value => rerateEmotion(emotion, clampIntensity(value))}
+        trailing={
+          <Chip
+            label={t('intensity.unchanged')}
+            accessibilityLabel={t('intensity.unchangedLabel', { name })}
+            isSelected={isUnchanged}
+            onPress={() => rerateEmotion(emotion, isUnchanged ? null : before)}
+          />
+        }
+      />
+    );
+  }
+
+  if (emotions.length === 0) return null;
+  return (
+    <View style={styles.field}>
+      <FieldLabel label={t('labels.rerating')} hint={t('hints.rerating')} />
+      {emotions.map(renderSlider)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});
