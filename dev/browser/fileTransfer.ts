@@ -1,3 +1,4 @@
+import { decodeUtf8 } from '../../src/services/decodeUtf8';
 import type { FileTransfer, PickedFile } from '../../src/services/types';
 import { throwIfFailing } from './faults';
 
@@ -5,7 +6,7 @@ function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     byteCount: file.size,
-    readText: () => file.text(),
+    readText: async () => decodeUtf8(new Uint8Array(await file.arrayBuffer())),
     deleteCopy: async () => undefined,
   };
 }

@@ -1,7 +1,7 @@
 import {
   EXPORT_SCHEMA_VERSION,
   type ExportDocument,
-} from '../domain/exportFile';
+} from '../domain/fileFormat';
 import type { SqlConnection } from './connection';
 import { listActivityDays } from './repositories/activityDays';
 import { listAssessmentResults } from './repositories/assessmentResults';

@@ -11,6 +11,10 @@ export interface SaveTime {
 
 const ID_LIMIT = 100;
 
+// Within these bounds, a date has a four-digit year in every time zone.
+const MIN_DATE = '1900-01-01';
+const MAX_DATE = '3000-01-01';
+
 export function createTextSchema(limit: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
@@ -45,7 +49,9 @@ export const idSchema = createRequiredTextSchema(ID_LIMIT);
 export const localDateSchema = v.pipe(
   v.string(),
   v.isoDate(),
-  v.check(isLocalDate, 'Expected an existing calendar date')
+  v.check(isLocalDate, 'Expected an existing calendar date'),
+  v.minValue(MIN_DATE),
+  v.maxValue(MAX_DATE)
 );
 
 /** Outputs `toISOString` format, in which timestamps sort correctly as text. */
@@ -56,5 +62,7 @@ export const timestampSchema = v.pipe(
     text => isLocalDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),
     'Expected an existing date and time'
   ),
-  v.transform(text => new Date(text).toISOString())
+  v.transform(text => new Date(text).toISOString()),
+  v.minValue(MIN_DATE),
+  v.maxValue(MAX_DATE)
 );

@@ -1,9 +1,11 @@
 import { emptyAllTables } from '../database/emptyAllTables';
 import { readExportDocument } from '../database/readExportDocument';
+import { restoreExport } from '../database/restoreExport';
+import type { ExportContent } from '../domain/fileFormat';
 import { serialiseExport } from '../domain/exportSerialiser';
 import { api, TAG_TYPES } from './api';
 import { getSaveTime } from './getSaveTime';
-import { createQueryFn } from './queryFn';
+import { createQueryFn, createWriteFn } from './queryFn';
 
 export const dataApi = api.injectEndpoints({
   endpoints: build => ({
@@ -17,6 +19,12 @@ export const dataApi = api.injectEndpoints({
           await fileTransfer.shareFile(fileName, text);
         }
       }),
+    }),
+    restoreData: build.mutation<void, ExportContent>({
+      queryFn: createWriteFn((connection, content, { timestamp }) =>
+        restoreExport(connection, content, timestamp)
+      ),
+      invalidatesTags: TAG_TYPES,
     }),
     /** Every step is idempotent, so a retry repeats all of them. */
     deleteStoredData: build.mutation<void, void>({
@@ -37,6 +45,7 @@ export const dataApi = api.injectEndpoints({
 
 export const {
   useExportDataMutation,
+  useRestoreDataMutation,
   useDeleteStoredDataMutation,
   useClearFlagsMutation,
 } = dataApi;

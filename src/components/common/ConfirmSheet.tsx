@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showRetryToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -35,10 +36,31 @@ export function ConfirmSheet({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const errorMessage = failureMessage ?? t('deleteFailed');
+  const isOpenRef = useRef(false);
+
+  function showFailureToast(): void {
+    showRetryToast(errorMessage, () => onConfirm().catch(showFailureToast));
+  }
+
   const confirmation = useAction(async () => {
-    await onConfirm();
+    try {
+      await onConfirm();
+    } catch (error) {
+      // The user can close the sheet while `onConfirm` runs.
+      if (!isOpenRef.current) showFailureToast();
+      throw error;
+    }
     onClose();
   });
+
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
+
   return (
     <Sheet
       title={title}
@@ -48,10 +70,7 @@ export function ConfirmSheet({
       <AppText tone="secondary">{message}</AppText>
       {children}
       {confirmation.hasFailed && (
-        <InlineError
-          message={failureMessage ?? t('deleteFailed')}
-          onRetry={confirmation.retry}
-        />
+        <InlineError message={errorMessage} onRetry={confirmation.retry} />
       )}
       <ButtonRow>
         <Button label={t('cancel')} variant="secondary" onPress={onClose} />

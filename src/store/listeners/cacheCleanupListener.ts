@@ -1,6 +1,18 @@
+import { appActivated } from '../lifecycleActions';
 import type { StartListening } from '../store';
 
-// TODO: placeholder.
+// On Android, the receiving app can read an export after the share resolves.
+const EXPORT_RETENTION_MS = 60 * 60_000;
+
 export function startCacheCleanupListener(
-  _startListening: StartListening
-): void {}
+  startListening: StartListening
+): void {
+  startListening({
+    actionCreator: appActivated,
+    effect: (_action, { extra: { fileTransfer } }) =>
+      // The next activation retries a failed cleanup.
+      fileTransfer
+        .deleteCachedFiles(EXPORT_RETENTION_MS)
+        .catch(() => undefined),
+  });
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_EXPORT_MEGABYTES } from '../../domain/fileFormat';
+import type { Refusal } from '../../domain/restoreParser';
+import { FileCard } from './FileCard';
+import { InvalidValueDetails } from './InvalidValueDetails';
+import { RestoreOutcome } from './RestoreOutcome';
+
+interface Props {
+  fileName: string;
+  refusal: Refusal;
+}
+
+export function RestoreRefusal({ fileName, refusal }: Props): ReactNode {
+  const { t } = useTranslation('data');
+  return (
+    <>
+      <RestoreOutcome
+        icon="alert-circle"
+        accent="red"
+        title={t(`refusal.${refusal.cause}.title`)}
+        message={t(`refusal.${refusal.cause}.message`, {
+          maxMegabytes: MAX_EXPORT_MEGABYTES,
+        })}
+      />
+      <FileCard fileName={fileName} caption={t('refusal.unchanged')}>
+        {refusal.cause === 'invalidValue' && (
+          <InvalidValueDetails invalidValue={refusal} />
+        )}
+      </FileCard>
+    </>
+  );
+}

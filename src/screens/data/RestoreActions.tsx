@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { ButtonRow } from '../../components/common/ButtonRow';
+import { InlineError } from '../../components/common/InlineError';
+import type { RestoreFlow } from './useRestoreFlow';
+
+/** The footer of the restore screen. */
+export function RestoreActions({
+  step,
+  chooseFile,
+  restoreFile,
+  leaveScreen,
+}: RestoreFlow): ReactNode {
+  const { t } = useTranslation(['data', 'common']);
+
+  if (step.name === 'restored') {
+    return leaveScreen.hasFailed ? (
+      <InlineError
+        message={t('restore.finishFailed')}
+        onRetry={leaveScreen.retry}
+      />
+    ) : (
+      <Button label={t('common:done')} onPress={leaveScreen.run} />
+    );
+  }
+  return (
+    <>
+      {chooseFile.hasFailed && (
+        <InlineError
+          message={t('restore.pickFailed')}
+          onRetry={chooseFile.retry}
+        />
+      )}
+      {restoreFile.hasFailed && (
+        <InlineError
+          message={t('restore.failed')}
+          onRetry={restoreFile.retry}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label={t(
+            step.name === 'intro'
+              ? 'restore.chooseFile'
+              : 'restore.chooseAnotherFile'
+          )}
+          variant={step.name === 'preview' ? 'secondary' : 'primary'}
+          isBusy={chooseFile.isRunning}
+          isDisabled={restoreFile.isRunning}
+          onPress={chooseFile.run}
+        />
+        {step.name === 'preview' && (
+          <Button
+            label={t('restore.confirm')}
+            isBusy={restoreFile.isRunning}
+            isDisabled={chooseFile.isRunning}
+            onPress={() => restoreFile.run(step.content)}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
