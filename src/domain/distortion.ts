@@ -1,3 +1,5 @@
+import type { LocalDate } from './localDate';
+
 export const DISTORTION_IDS = [
   'all-or-nothing',
   'overgeneralisation',
@@ -56,4 +58,11 @@ export interface Distortion {
 export interface DistortionCounts {
   recordCount: number;
   countsById: Record<DistortionId, number>;
+}
+
+export interface BalancedThoughtListItem {
+  /** The id of the thought record. */
+  id: string;
+  excerpt: string;
+  localDate: LocalDate;
 }

@@ -12,3 +12,7 @@ export const practiceAttemptSchema = v.object({
 });
 
 export type PracticeAttempt = v.InferOutput<typeof practiceAttemptSchema>;
+export type PracticeAnswerId = PracticeAttempt['answerId'];
+
+/** An attempt before the write gives it a timestamp. */
+export type PracticeAnswer = Omit<PracticeAttempt, 'answeredAt'>;

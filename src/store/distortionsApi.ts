@@ -1,7 +1,15 @@
-import { getDistortionCounts } from '../database/repositories/distortionUsage';
-import type { DistortionCounts } from '../domain/distortion';
+import {
+  getBalancedThoughtPage,
+  getDistortionCounts,
+} from '../database/repositories/distortionUsage';
+import type {
+  BalancedThoughtListItem,
+  DistortionCounts,
+  DistortionId,
+} from '../domain/distortion';
+import type { Page } from '../domain/page';
 import { api } from './api';
-import { createReadFn } from './queryFn';
+import { createReadFn, CURSOR_PAGING } from './queryFn';
 
 const distortionsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -9,7 +17,21 @@ const distortionsApi = api.injectEndpoints({
       queryFn: createReadFn(getDistortionCounts),
       providesTags: ['ThoughtRecord'],
     }),
+    listBalancedThoughts: build.infiniteQuery<
+      Page<BalancedThoughtListItem>,
+      DistortionId,
+      string | null
+    >({
+      infiniteQueryOptions: CURSOR_PAGING,
+      queryFn: createReadFn((connection, { queryArg, pageParam }) =>
+        getBalancedThoughtPage(connection, queryArg, { cursor: pageParam })
+      ),
+      providesTags: ['ThoughtRecord'],
+    }),
   }),
 });
 
-export const { useGetDistortionCountsQuery } = distortionsApi;
+export const {
+  useGetDistortionCountsQuery,
+  useListBalancedThoughtsInfiniteQuery,
+} = distortionsApi;

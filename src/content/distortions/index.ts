@@ -1,4 +1,5 @@
 import type { Distortion, DistortionId } from '../../domain/distortion';
+import type { PracticeAnswerId } from '../../domain/practiceAttempt';
 import { findById } from '../findById';
 import allOrNothing from './all-or-nothing.json';
 import discountingThePositive from './discounting-the-positive.json';
@@ -26,4 +27,16 @@ export const DISTORTIONS = [
 
 export function getDistortion(id: DistortionId): Distortion {
   return findById(DISTORTIONS, id);
+}
+
+/** Returns what tells two answers apart, if either one's page names the other as its look-alike. */
+export function findDifference(
+  firstId: PracticeAnswerId,
+  secondId: PracticeAnswerId
+): string | null {
+  if (firstId === 'undistorted' || secondId === 'undistorted') return null;
+  const first = getDistortion(firstId).confusedWith;
+  const second = getDistortion(secondId).confusedWith;
+  if (first.distortionId === secondId) return first.difference;
+  return second.distortionId === firstId ? second.difference : null;
 }

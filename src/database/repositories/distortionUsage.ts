@@ -1,11 +1,19 @@
 import {
   DISTORTION_IDS,
+  type BalancedThoughtListItem,
   type DistortionCounts,
   type DistortionId,
 } from '../../domain/distortion';
+import { createExcerpt } from '../../domain/excerpt';
+import type { Page } from '../../domain/page';
 import type { SqlConnection } from '../connection';
+import { selectPage, type PageRequest } from '../selectPage';
 
 type CountRow = Record<DistortionId | 'recordCount', number>;
+type BalancedThoughtRow = Record<
+  'id' | 'balancedThought' | 'localDate',
+  string
+>;
 
 /** Matches the quoted id in the JSON text, which avoids parsing it for each row. */
 function buildDistortionCondition(distortionId: DistortionId): string {
@@ -25,4 +33,24 @@ export async function getDistortionCounts(
   // An aggregate without GROUP BY returns exactly one row.
   const { recordCount, ...countsById } = row as CountRow;
   return { recordCount, countsById };
+}
+
+export function getBalancedThoughtPage(
+  connection: SqlConnection,
+  distortionId: DistortionId,
+  request: PageRequest
+): Promise<Page<BalancedThoughtListItem>> {
+  return selectPage(
+    connection,
+    `SELECT sortKey, id, balancedThought, localDate FROM (
+       SELECT * FROM thought_records
+       WHERE status = 'complete' AND ${buildDistortionCondition(distortionId)}
+     )`,
+    request,
+    ({ id, balancedThought, localDate }: BalancedThoughtRow) => ({
+      id,
+      excerpt: createExcerpt(balancedThought),
+      localDate,
+    })
+  );
 }

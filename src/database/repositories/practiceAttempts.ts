@@ -1,4 +1,5 @@
 import type { PracticeAttempt } from '../../domain/practiceAttempt';
+import type { PracticeHistory } from '../../domain/practiceHistory';
 import type { SqlConnection } from '../connection';
 import { insertRows } from '../insertRows';
 
@@ -24,4 +25,20 @@ export async function listPracticeAttempts(
      FROM practice_attempts ORDER BY answeredAt, id`
   );
   return rows.map(row => ({ ...row, isCorrect: Boolean(row.isCorrect) }));
+}
+
+export async function getPracticeHistory(
+  connection: SqlConnection
+): Promise<PracticeHistory> {
+  // SQLite takes the bare column `isCorrect` from the row that has the maximum.
+  const rows = await connection.selectRows<
+    Pick<AttemptRow, 'itemId' | 'isCorrect'>
+  >(
+    `SELECT itemId, isCorrect, max(answeredAt) AS lastAnsweredAt
+     FROM practice_attempts GROUP BY itemId ORDER BY lastAnsweredAt`
+  );
+  return rows.map(row => ({
+    itemId: row.itemId,
+    isCorrect: Boolean(row.isCorrect),
+  }));
 }

@@ -1,7 +1,7 @@
 export const distortions = {
   recordCount_one: '1 record',
   recordCount_other: '{{count, number}} records',
-  countsFailed: 'Your record counts didn’t load.',
+  recordsFailed: 'Your records didn’t load.',
   overline: 'Distortion {{position}} of {{total}}',
   askYourself: 'Ask yourself',
   listenFor: 'Listen for',
@@ -23,8 +23,8 @@ export const distortions = {
   session: '{{path}} · Session {{order}} · {{minutes}} min',
   usage: {
     title: 'In your own thinking',
-    noRecords: 'No records yet',
-    notUsed: 'In none of your records',
+    overline: 'Your records',
+    notUsed: 'Not in your records so far',
     onlyRecord: 'In your only record',
     share: 'In {{usedCount, number}} of your {{recordCount, number}} records',
     hint: 'When you complete a thought record with this distortion, your balanced thought is kept here.',

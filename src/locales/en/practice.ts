@@ -5,6 +5,7 @@ export const practice = {
     action: 'Practise',
   },
   question: 'Which fits this thought best?',
+  instruction: 'Choose the closest fit. Some thoughts are painful but fair.',
   undistorted: 'It’s a fair thought',
   option: {
     correct: '{{label}}, the right answer',
@@ -37,6 +38,7 @@ export const practice = {
   },
   progress: {
     overline: 'Your practice',
+    failed: 'Your practice record didn’t load.',
     notStarted: '{{total}} thoughts to try',
     mastered: '{{masteredCount}} of {{total}} thoughts spotted',
     missed: '{{count}} to come round again',

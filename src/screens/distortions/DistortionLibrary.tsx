@@ -20,7 +20,9 @@ export function DistortionLibrary(): ReactNode {
   return (
     <ScreenScrollView>
       <PracticeHero onPress={() => navigation.navigate('Practice')} />
-      {isError && <InlineError message={t('countsFailed')} onRetry={refetch} />}
+      {isError && (
+        <InlineError message={t('recordsFailed')} onRetry={refetch} />
+      )}
       <View style={layoutStyles.wrappingRow}>
         {DISTORTIONS.map(distortion => (
           <DistortionTile

@@ -1,9 +1,29 @@
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 
-import { NavigationHeader } from '../../components/common/NavigationHeader';
-import { Screen } from '../../components/common/Screen';
+import { PendingScreen } from '../../components/common/PendingScreen';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useLoadPracticeRoundQuery } from '../../store/practiceApi';
+import { PracticeRound } from './PracticeRound';
 
-// TODO: placeholder.
-export function PracticeScreen(): ReactNode {
-  return <Screen header={<NavigationHeader title="Practice" />}>{null}</Screen>;
+export function PracticeScreen({
+  route,
+}: StackScreenProps<'Practice'>): ReactNode {
+  const [roundId, setRoundId] = useState(randomUUID);
+  const query = useLoadPracticeRoundQuery({
+    roundId,
+    distortionId: route.params?.distortionId,
+  });
+
+  if (query.isError || !query.data) {
+    return <PendingScreen query={query} dismissIcon="close" />;
+  }
+  return (
+    <PracticeRound
+      // `data` holds the previous round until the next one has loaded.
+      key={query.data.roundId}
+      questions={query.data.questions}
+      onRestart={() => setRoundId(randomUUID())}
+    />
+  );
 }
