@@ -29,3 +29,60 @@ export function getPathProgress(
     nextSession: sessions.find(({ id }) => !(id in completedSessions)) ?? null,
   };
 }
+
+/** `locked` is visual only: the preceding session is not completed. */
+export type SessionStatus = 'completed' | 'next' | 'available' | 'locked';
+
+export function getSessionStatus(
+  { id, order }: Session,
+  { completionFlags, nextSession }: PathProgress
+): SessionStatus {
+  const index = order - 1;
+  if (completionFlags[index]) return 'completed';
+  if (id === nextSession?.id) return 'next';
+  return completionFlags[index - 1] ? 'available' : 'locked';
+}
+
+/** Returns the most recently completed session of `path`, whose task is the current one. */
+export function findLatestCompletedSession(
+  path: Path,
+  completedSessions: CompletedSessions
+): Session | null {
+  let latestSession: Session | null = null;
+  let latestTimestamp = '';
+  for (const session of path.sessions) {
+    const completion = completedSessions[session.id];
+    if (completion && completion.completedAt >= latestTimestamp) {
+      latestSession = session;
+      latestTimestamp = completion.completedAt;
+    }
+  }
+  return latestSession;
+}
+
+/**
+ * Whether opening a session of `openedPath` makes that path active. It does if
+ * no path is active, or if only `openedPath` has a session left to offer.
+ */
+export function shouldActivatePath(
+  openedPath: Path,
+  activePath: Path | null,
+  completedSessions: CompletedSessions
+): boolean {
+  function isFinished(path: Path): boolean {
+    return getPathProgress(path, completedSessions).nextSession === null;
+  }
+  return !activePath || (isFinished(activePath) && !isFinished(openedPath));
+}
+
+export type SessionOutcome =
+  'sessionCompleted' | 'sessionRepeated' | 'pathFinished';
+
+/** The seventh distinct completion finishes a path, whichever session it is. */
+export function getSessionOutcome(
+  { nextSession }: PathProgress,
+  isRepeat: boolean
+): SessionOutcome {
+  if (isRepeat) return 'sessionRepeated';
+  return nextSession ? 'sessionCompleted' : 'pathFinished';
+}

@@ -11,11 +11,10 @@ import { LONG_TEXT_LIMIT } from './text';
 
 const MAX_STEP_INDEX = 1_000;
 
+export const sessionAnswerSchema = createTextSchema(LONG_TEXT_LIMIT);
+
 /** Prompt answers, keyed by step id. */
-export const sessionAnswersSchema = v.record(
-  v.string(),
-  createTextSchema(LONG_TEXT_LIMIT)
-);
+const sessionAnswersSchema = v.record(v.string(), sessionAnswerSchema);
 
 export const sessionCompletionSchema = v.object({
   id: idSchema,
@@ -36,3 +35,11 @@ export const sessionDraftSchema = v.object({
 export type SessionAnswers = v.InferOutput<typeof sessionAnswersSchema>;
 export type SessionCompletion = v.InferOutput<typeof sessionCompletionSchema>;
 export type SessionDraft = v.InferOutput<typeof sessionDraftSchema>;
+
+export type AnswersBySessionId = Record<string, SessionAnswers>;
+
+export interface LatestCompletion {
+  answers: SessionAnswers;
+  /** Whether the session also has an earlier completion. */
+  isRepeat: boolean;
+}

@@ -1,66 +1,95 @@
 import type { ReactNode } from 'react';
-import { Circle, G, Line } from 'react-native-svg';
+import { Circle, G, Polyline } from 'react-native-svg';
 
 import type { PathId } from '../../domain/path';
 import { FIXED_COLORS } from '../../theme/colors';
+import { DURATIONS } from '../../theme/layout';
 import { LANDSCAPES, type Point } from './landscapeShapes';
+import {
+  NextMarker,
+  Ripple,
+  SolidSegment,
+  SummitFlag,
+  type Timing,
+} from './TrailParts';
 
 const { trail: GOLD, onFill: WHITE } = FIXED_COLORS;
 
-const SOLID_LINE = { stroke: GOLD, strokeWidth: 2.5 };
-const DOTTED_LINE = {
-  stroke: WHITE,
-  strokeOpacity: 0.65,
-  strokeWidth: 1.5,
-  strokeDasharray: '1 5',
-};
+// The delay lets the screen transition end first.
+const CLIMB_TIMING: Timing = { delayMs: 500, durationMs: 1_000 };
 
 interface Props {
   pathId: PathId;
   /** Whether each session is completed, in session order. */
   completionFlags: readonly boolean[];
+  /**
+   * The index of a session that was just finished. The segment above it is
+   * animated, or the whole trail if the path is finished.
+   */
+  animatedIndex?: number;
 }
 
 /** The session markers of a path. Place it inside its `Landscape`. */
-export function Trail({ pathId, completionFlags }: Props): ReactNode {
+export function Trail({
+  pathId,
+  completionFlags,
+  animatedIndex,
+}: Props): ReactNode {
   const { trail, colors } = LANDSCAPES[pathId];
   const nextIndex = completionFlags.indexOf(false);
+  const isFinished = trail.every((_, index) => completionFlags[index]);
 
-  function renderSegment(end: Point, index: number): ReactNode {
-    const start = trail[index - 1];
-    if (!start) return null;
-    const isEndReached = completionFlags[index] || index === nextIndex;
-    const isSolid = completionFlags[index - 1] && isEndReached;
+  /** Returns the timing of the part that starts at the marker `index`. */
+  function getTiming(index: number): Timing | null {
+    if (animatedIndex === undefined) return null;
+    if (!isFinished) return index === animatedIndex ? CLIMB_TIMING : null;
+    return {
+      delayMs: CLIMB_TIMING.delayMs + index * DURATIONS.medium,
+      durationMs: DURATIONS.medium,
+    };
+  }
+
+  function renderSegment(point: Point, index: number): ReactNode {
+    const origin = trail[index - 1];
+    const isReached = completionFlags[index] || index === nextIndex;
+    if (!origin || !completionFlags[index - 1] || !isReached) return null;
     return (
-      <Line
+      <SolidSegment
         key={index}
-        x1={start.x}
-        y1={start.y}
-        x2={end.x}
-        y2={end.y}
-        strokeLinecap="round"
-        {...(isSolid ? SOLID_LINE : DOTTED_LINE)}
+        origin={origin}
+        point={point}
+        timing={getTiming(index - 1)}
       />
     );
   }
 
-  function renderMarker({ x, y }: Point, index: number): ReactNode {
+  function renderMarker(point: Point, index: number): ReactNode {
     if (completionFlags[index]) {
-      return <Circle key={index} cx={x} cy={y} r={4.5} fill={GOLD} />;
+      const hasFlag = isFinished && index === trail.length - 1;
+      const timing = getTiming(index);
+      return (
+        <G key={index}>
+          {index === animatedIndex && <Ripple point={point} timing={timing} />}
+          {hasFlag && <SummitFlag point={point} timing={timing} />}
+          <Circle cx={point.x} cy={point.y} r={4.5} fill={GOLD} />
+        </G>
+      );
     }
     if (index === nextIndex) {
       return (
-        <G key={index} fill={WHITE}>
-          <Circle cx={x} cy={y} r={13} opacity={0.2} />
-          <Circle cx={x} cy={y} r={6.5} />
-        </G>
+        <NextMarker
+          key={index}
+          origin={trail[index - 1] ?? point}
+          point={point}
+          timing={getTiming(index - 1)}
+        />
       );
     }
     return (
       <Circle
         key={index}
-        cx={x}
-        cy={y}
+        cx={point.x}
+        cy={point.y}
         r={3.5}
         fill={colors.peak}
         stroke={WHITE}
@@ -72,6 +101,16 @@ export function Trail({ pathId, completionFlags }: Props): ReactNode {
 
   return (
     <>
+      <Polyline
+        points={trail.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={WHITE}
+        strokeOpacity={0.65}
+        strokeWidth={1.5}
+        strokeDasharray="1 5"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
       <G>{trail.map(renderSegment)}</G>
       <G>{trail.map(renderMarker)}</G>
     </>

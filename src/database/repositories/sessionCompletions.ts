@@ -1,11 +1,19 @@
+import type { Page } from '../../domain/page';
 import type { CompletedSessions } from '../../domain/pathProgress';
-import type { SessionCompletion } from '../../domain/sessionRecords';
+import type {
+  AnswersBySessionId,
+  LatestCompletion,
+  SessionCompletion,
+} from '../../domain/sessionRecords';
 import type { SqlConnection, StoredRow } from '../connection';
 import { insertRows } from '../insertRows';
+import { recomputeActivityDays } from './activityDays';
+import { deleteSessionDraft } from './sessionDrafts';
 
 type CompletionRow = StoredRow<SessionCompletion, 'answers'>;
 
 const COLUMNS = 'id, sessionId, completedAt, localDate, answers';
+const PAGE_SIZE = 10;
 
 function parseRow(row: CompletionRow): SessionCompletion {
   return { ...row, answers: JSON.parse(row.answers) };
@@ -23,6 +31,27 @@ export function writeSessionCompletions(
   return insertRows(connection, 'session_completions', rows, 'keepStored');
 }
 
+/** Writes `completion`, clears the session's draft and recomputes its activity day. */
+export async function saveSessionCompletion(
+  connection: SqlConnection,
+  completion: SessionCompletion
+): Promise<void> {
+  await writeSessionCompletions(connection, [completion]);
+  await deleteSessionDraft(connection, completion.sessionId);
+  await recomputeActivityDays(connection, [completion.localDate]);
+}
+
+/** Keeps the completions themselves, so progress and the streak do not change. */
+export function clearSessionAnswers(
+  connection: SqlConnection,
+  sessionId: string
+): Promise<void> {
+  return connection.runStatement(
+    "UPDATE session_completions SET answers = '{}' WHERE sessionId = ?",
+    [sessionId]
+  );
+}
+
 export async function getCompletedSessions(
   connection: SqlConnection
 ): Promise<CompletedSessions> {
@@ -36,6 +65,61 @@ export async function getCompletedSessions(
   return Object.fromEntries(
     rows.map(({ sessionId, ...completion }) => [sessionId, completion])
   );
+}
+
+export async function getLatestCompletion(
+  connection: SqlConnection,
+  sessionId: string
+): Promise<LatestCompletion | null> {
+  const [latestRow, earlierRow] = await connection.selectRows<CompletionRow>(
+    `SELECT ${COLUMNS} FROM session_completions WHERE sessionId = ?
+     ORDER BY completedAt DESC LIMIT 2`,
+    [sessionId]
+  );
+  if (!latestRow) return null;
+  return {
+    answers: parseRow(latestRow).answers,
+    isRepeat: earlierRow !== undefined,
+  };
+}
+
+/** Skips a completion without answers, so a repeat left blank hides no earlier ones. */
+export async function getLatestAnswers(
+  connection: SqlConnection,
+  sessionIds: readonly string[]
+): Promise<AnswersBySessionId> {
+  const rows = await connection.selectRows<CompletionRow>(
+    `SELECT ${COLUMNS} FROM session_completions WHERE id IN (
+       SELECT (
+         SELECT id FROM session_completions
+         WHERE sessionId = requested.value AND answers <> '{}'
+         ORDER BY completedAt DESC LIMIT 1
+       ) FROM json_each(?) AS requested
+     )`,
+    [JSON.stringify(sessionIds)]
+  );
+  return Object.fromEntries(
+    rows.map(parseRow).map(({ sessionId, answers }) => [sessionId, answers])
+  );
+}
+
+/** Selects one keyset page of a session's completions, newest first. */
+export async function getCompletionPage(
+  connection: SqlConnection,
+  sessionId: string,
+  cursor: string | null
+): Promise<Page<SessionCompletion>> {
+  const rows = await connection.selectRows<CompletionRow>(
+    `SELECT ${COLUMNS} FROM session_completions
+     WHERE sessionId = ? AND (? IS NULL OR completedAt || id < ?)
+     ORDER BY completedAt DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    [sessionId, cursor, cursor]
+  );
+  const cursorRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map(parseRow),
+    nextCursor: cursorRow ? cursorRow.completedAt + cursorRow.id : null,
+  };
 }
 
 export async function listSessionCompletions(

@@ -22,6 +22,27 @@ export function writeSessionDrafts(
   return insertRows(connection, 'session_drafts', rows, policy);
 }
 
+export async function getSessionDraft(
+  connection: SqlConnection,
+  sessionId: string
+): Promise<SessionDraft | null> {
+  const [row] = await connection.selectRows<DraftRow>(
+    `SELECT ${COLUMNS} FROM session_drafts WHERE sessionId = ?`,
+    [sessionId]
+  );
+  return row ? parseRow(row) : null;
+}
+
+export function deleteSessionDraft(
+  connection: SqlConnection,
+  sessionId: string
+): Promise<void> {
+  return connection.runStatement(
+    'DELETE FROM session_drafts WHERE sessionId = ?',
+    [sessionId]
+  );
+}
+
 export async function listStartedSessionIds(
   connection: SqlConnection
 ): Promise<string[]> {

@@ -1,11 +1,27 @@
 import type { ReactNode } from 'react';
 
-import { NavigationHeader } from '../../components/common/NavigationHeader';
-import { Screen } from '../../components/common/Screen';
+import { PendingScreen } from '../../components/common/PendingScreen';
+import { getPath } from '../../content/paths';
+import type { StackScreenProps } from '../../navigation/routes';
+import { combineQueries } from '../../store/combineQueries';
+import {
+  useGetCompletedSessionsQuery,
+  useListStartedSessionIdsQuery,
+} from '../../store/sessionsApi';
+import { PATH_ACCENTS } from '../../theme/accents';
+import { PathDetail } from './PathDetail';
 
-// TODO: placeholder.
-export function PathDetailScreen(): ReactNode {
-  return (
-    <Screen header={<NavigationHeader title="PathDetail" />}>{null}</Screen>
-  );
+export function PathDetailScreen({
+  route,
+}: StackScreenProps<'PathDetail'>): ReactNode {
+  const { pathId } = route.params;
+  const query = combineQueries({
+    completedSessions: useGetCompletedSessionsQuery(),
+    startedSessionIds: useListStartedSessionIdsQuery(),
+  });
+
+  if (query.isError || !query.data) {
+    return <PendingScreen query={query} accent={PATH_ACCENTS[pathId]} />;
+  }
+  return <PathDetail path={getPath(pathId)} {...query.data} />;
 }

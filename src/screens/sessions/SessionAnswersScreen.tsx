@@ -1,11 +1,99 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/common/Button';
+import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { IconButton } from '../../components/common/IconButton';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
+import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { TitleHeader } from '../../components/common/TitleHeader';
+import { CompletionCard } from '../../components/sessions/CompletionCard';
+import { TaskCard } from '../../components/sessions/TaskCard';
+import { getPath, getSession } from '../../content/paths';
+import { showToast } from '../../hooks/toast';
+import type { StackScreenProps } from '../../navigation/routes';
+import {
+  useClearSessionAnswersMutation,
+  useListCompletionsInfiniteQuery,
+  useListStartedSessionIdsQuery,
+} from '../../store/sessionsApi';
+import { PATH_ACCENTS } from '../../theme/accents';
 
-// TODO: placeholder.
-export function SessionAnswersScreen(): ReactNode {
+export function SessionAnswersScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SessionAnswers'>): ReactNode {
+  const { sessionId } = route.params;
+  const { t } = useTranslation('paths');
+  const session = getSession(sessionId);
+  const query = useListCompletionsInfiniteQuery(sessionId);
+  const isStarted = useListStartedSessionIdsQuery().data?.includes(sessionId);
+  const [clearSessionAnswers] = useClearSessionAnswersMutation();
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const hasAnswers = query.data?.pages
+    .flatMap(page => page.items)
+    .some(({ answers }) => Object.keys(answers).length > 0);
+  const overline = t('answers.overline', {
+    pathTitle: getPath(session.pathId).shortTitle,
+    order: session.order,
+  });
+
+  async function clearAnswers(): Promise<void> {
+    await clearSessionAnswers(sessionId).unwrap();
+    showToast(t('answers.cleared'));
+  }
+
   return (
-    <Screen header={<NavigationHeader title="SessionAnswers" />}>{null}</Screen>
+    <Screen
+      accent={PATH_ACCENTS[session.pathId]}
+      header={
+        <NavigationHeader>
+          {hasAnswers && (
+            <View style={styles.trailing}>
+              <IconButton
+                icon="trash-outline"
+                label={t('answers.clear')}
+                onPress={() => setIsConfirmingClear(true)}
+              />
+            </View>
+          )}
+        </NavigationHeader>
+      }
+      footer={
+        <Button
+          label={t(isStarted ? 'answers.continue' : 'answers.repeat')}
+          onPress={() => navigation.navigate('SessionPlayer', { sessionId })}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <TitleHeader overline={overline} title={session.title} />
+            <TaskCard task={session.task} variant="past" />
+          </>
+        }
+        renderItem={completion => (
+          <CompletionCard session={session} completion={completion} />
+        )}
+        emptyState={null}
+      />
+      {isConfirmingClear && (
+        <ConfirmSheet
+          title={t('answers.clearTitle')}
+          message={t('answers.clearMessage')}
+          confirmLabel={t('answers.clearConfirm')}
+          onConfirm={clearAnswers}
+          onClose={() => setIsConfirmingClear(false)}
+        />
+      )}
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  trailing: { marginLeft: 'auto' },
+});
