@@ -31,11 +31,10 @@ export interface AssessmentItem {
   reversed: boolean;
 }
 
+export const RATINGS = [1, 2, 3, 4, 5] as const;
+
 /** Ratings from 1 to 5, keyed by item id. */
-export const assessmentAnswersSchema = v.record(
-  v.string(),
-  createIntegerSchema(1, 5)
-);
+const assessmentAnswersSchema = v.record(v.string(), createIntegerSchema(1, 5));
 
 export const assessmentFormSchema = v.object({
   itemIndex: v.pipe(v.number(), v.integer(), v.minValue(0)),
@@ -56,3 +55,14 @@ export type AssessmentAnswers = v.InferOutput<typeof assessmentAnswersSchema>;
 export type AssessmentForm = v.InferOutput<typeof assessmentFormSchema>;
 export type AssessmentResult = v.InferOutput<typeof assessmentResultSchema>;
 export type FacetScores = AssessmentResult['facetScores'];
+
+export interface ResultComparison {
+  result: AssessmentResult;
+  /** The result taken before `result`; `null` for the first one. */
+  previousResult: AssessmentResult | null;
+}
+
+export interface AssessmentStatus {
+  latestResult: Pick<AssessmentResult, 'id' | 'recommendedPathId'> | null;
+  hasDraft: boolean;
+}

@@ -18,3 +18,19 @@ export const favouriteQuoteSchema = v.object({
 });
 
 export type FavouriteQuote = v.InferOutput<typeof favouriteQuoteSchema>;
+
+export interface SavedQuote extends Quote {
+  savedAt: string;
+}
+
+/** Omits a favourite whose id is not in `quotes`, which a restored file can hold. */
+export function resolveFavourites(
+  favourites: readonly FavouriteQuote[],
+  quotes: readonly Quote[]
+): SavedQuote[] {
+  const quotesById = new Map(quotes.map(quote => [quote.id, quote]));
+  return favourites.flatMap(({ quoteId, savedAt }) => {
+    const quote = quotesById.get(quoteId);
+    return quote ? [{ ...quote, savedAt }] : [];
+  });
+}

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Quote } from '../../domain/quote';
+import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
 interface Props {
   quote: Quote;
   overline?: string;
+  /** Uses smaller text and spacing, where height is short. */
+  isDense?: boolean;
   onPress?: () => void;
   /** Follows the attribution. */
   children?: ReactNode;
@@ -15,17 +19,18 @@ interface Props {
 export function QuoteCard({
   quote,
   overline,
+  isDense = false,
   onPress,
   children,
 }: Props): ReactNode {
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={isDense && styles.dense}>
       {overline !== undefined && (
         <AppText variant="overline" tone="gold">
           {overline}
         </AppText>
       )}
-      <AppText variant="quote">{quote.text}</AppText>
+      <AppText variant={isDense ? 'quoteSmall' : 'quote'}>{quote.text}</AppText>
       <AppText variant="label" tone="secondary">
         <AppText variant="labelSemibold" tone={overline ? 'primary' : 'gold'}>
           {quote.author}
@@ -36,3 +41,7 @@ export function QuoteCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  dense: { gap: SPACING.xs, paddingVertical: SPACING.md },
+});

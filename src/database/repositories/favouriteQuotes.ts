@@ -18,3 +18,13 @@ export function listFavouriteQuotes(
     'SELECT quoteId, savedAt FROM favourite_quotes ORDER BY savedAt DESC, quoteId'
   );
 }
+
+export function deleteFavouriteQuote(
+  connection: SqlConnection,
+  quoteId: number
+): Promise<void> {
+  return connection.runStatement(
+    'DELETE FROM favourite_quotes WHERE quoteId = ?',
+    [quoteId]
+  );
+}

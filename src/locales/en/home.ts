@@ -1,1 +1,41 @@
-export const home = {} as const;
+export const home = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  help: 'Help',
+  settings: 'Settings',
+  streak: {
+    current_one: '1 day',
+    current_other: '{{count, number}} days',
+    best: ' · best {{bestStreak, number}}',
+    recent: '{{activeDayCount}} of the last {{dayCount}} days',
+    summary: 'Current streak {{current}}, best {{bestStreak, number}}',
+    lapsedSummary: '{{summary}}. Active on {{recent}}',
+  },
+  openPath: 'Open {{title}}, {{completedCount}} of {{total}} sessions done',
+  start: {
+    title: 'Take the assessment or pick a path',
+    action: 'Take assessment',
+    unfinishedTitle: 'Your assessment is part done',
+    recommendedTitle: 'Recommended: the {{shortTitle}} path',
+    seeResults: 'See results',
+    pickPath: 'Pick a path',
+  },
+  session: { details: 'Session {{order}} of {{total}} · {{minutes}} min' },
+  begin: 'Begin',
+  continue: 'Continue',
+  finished: {
+    title: '{{shortTitle}} path complete',
+    retake: 'Retake assessment',
+    continueRetake: 'Continue retake',
+    nextPath: 'New path',
+  },
+  shortcuts: {
+    reframe: 'Reframe',
+    coolDown: 'Cool down',
+    write: 'Write',
+    distortions: 'Distortions',
+  },
+} as const;

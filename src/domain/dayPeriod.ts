@@ -1,0 +1,7 @@
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
+
+/** `hour` is from 0 to 23. The evening runs past midnight, until 04:00. */
+export function getDayPeriod(hour: number): DayPeriod {
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 12 ? 'morning' : 'afternoon';
+}
