@@ -1,7 +1,10 @@
 import type { UserRecords } from '../domain/userRecords';
 import type { SqlConnection } from './connection';
 import { mergeEditorDrafts, mergeSessionDrafts } from './mergeDrafts';
-import { recomputeActivityDays } from './repositories/activityDays';
+import {
+  listActiveDates,
+  recomputeActivityDays,
+} from './repositories/activityDays';
 import { writeAssessmentResults } from './repositories/assessmentResults';
 import { writeFavouriteQuotes } from './repositories/favouriteQuotes';
 import { writeJournalEntries } from './repositories/journalEntries';
@@ -25,13 +28,14 @@ export async function mergeUserRecords(
   // Drafts follow the records, because each is compared with its merged record.
   await mergeSessionDrafts(connection, records.sessionDrafts);
   await mergeEditorDrafts(connection, records.editorDrafts);
-  await recomputeActivityDays(
-    connection,
-    [
-      ...records.sessionCompletions,
-      ...records.thoughtRecords,
-      ...records.moodEntries,
-      ...records.journalEntries,
-    ].map(record => record.localDate)
-  );
+
+  const incomingDates = [
+    ...records.sessionCompletions,
+    ...records.thoughtRecords,
+    ...records.moodEntries,
+    ...records.journalEntries,
+  ].map(record => record.localDate);
+  // A replaced record can leave its date: a draft completed on two phones has two.
+  const storedDates = await listActiveDates(connection);
+  await recomputeActivityDays(connection, [...storedDates, ...incomingDates]);
 }
