@@ -1,11 +1,24 @@
 import { getDayNumber, type LocalDate } from './localDate';
 
-export type ActivityKind = 'session' | 'mood' | 'thought' | 'journal';
+export const ACTIVITY_KINDS = [
+  'session',
+  'thought',
+  'journal',
+  'mood',
+] as const;
+
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 export interface ActivityDay {
   date: LocalDate;
   kinds: ActivityKind[];
 }
+
+/** The number of records of each kind that a day has. */
+export type ActivityCounts = Partial<Record<ActivityKind, number>>;
+
+/** Has a key for each active date only. */
+export type ActivityCountsByDate = Record<LocalDate, ActivityCounts>;
 
 export interface StreakSummary {
   currentStreak: number;
@@ -13,6 +26,7 @@ export interface StreakSummary {
   /** Active days among the `RECENT_DAY_COUNT` days that end today. */
   recentActiveDayCount: number;
   isTodayActive: boolean;
+  firstActiveDate: LocalDate | null;
 }
 
 export const RECENT_DAY_COUNT = 30;
@@ -32,6 +46,7 @@ export function summariseStreak(
     bestStreak: 0,
     recentActiveDayCount: 0,
     isTodayActive: false,
+    firstActiveDate: activeDates[0] ?? null,
   };
   let runLength = 0;
   let previousDayNumber = -Infinity;

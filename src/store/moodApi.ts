@@ -6,6 +6,7 @@ import {
 import { listEditorDrafts } from '../database/repositories/editorDrafts';
 import {
   getMoodEntry,
+  getMoodInsights,
   getMoodPage,
   listRecentMoodTags,
   writeMoodEntries,
@@ -22,6 +23,7 @@ import {
   type MoodForm,
   type MoodListItem,
 } from '../domain/moodEntry';
+import type { MoodInsights, MoodRange } from '../domain/moodInsights';
 import type { Page } from '../domain/page';
 import { api } from './api';
 import { getDraftTag } from './editorDraftsApi';
@@ -35,6 +37,10 @@ const WRITE_TAGS = ['Mood', 'Activity', getDraftTag('mood')] as const;
 
 export const moodApi = api.injectEndpoints({
   endpoints: build => ({
+    getMoodInsights: build.query<MoodInsights, MoodRange>({
+      queryFn: createReadFn(getMoodInsights),
+      providesTags: ['Mood'],
+    }),
     listMoodHistory: build.infiniteQuery<
       Page<MoodListItem>,
       void,
@@ -76,6 +82,7 @@ export const moodApi = api.injectEndpoints({
 });
 
 export const {
+  useGetMoodInsightsQuery,
   useListMoodHistoryInfiniteQuery,
   useListMoodDraftsQuery,
   useLoadMoodEditorQuery,

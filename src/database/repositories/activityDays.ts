@@ -1,6 +1,19 @@
-import type { ActivityDay } from '../../domain/activity';
+import type { ActivityCountsByDate, ActivityDay } from '../../domain/activity';
+import type { DateRange } from '../../domain/heatMap';
 import type { LocalDate } from '../../domain/localDate';
 import type { SqlConnection, StoredRow } from '../connection';
+
+/** Builds a query for the `localDate` and `kind` of each record that counts for the streak. */
+function buildCountedRecordsQuery(dateCondition: string): string {
+  return `SELECT localDate, 'session' AS kind FROM session_completions
+      WHERE ${dateCondition}
+    UNION ALL SELECT localDate, 'mood' FROM mood_entries
+      WHERE ${dateCondition}
+    UNION ALL SELECT localDate, 'thought' FROM thought_records
+      WHERE ${dateCondition} AND status = 'complete'
+    UNION ALL SELECT localDate, 'journal' FROM journal_entries
+      WHERE ${dateCondition}`;
+}
 
 /** Recomputes `dates` from the records. Call it in the transaction that changes them. */
 export async function recomputeActivityDays(
@@ -15,16 +28,9 @@ export async function recomputeActivityDays(
   await connection.runStatement(
     `INSERT INTO activity_days (date, kinds)
      WITH dates AS (SELECT value FROM json_each(?))
-     SELECT localDate, json_group_array(kind ORDER BY kind) FROM (
-       SELECT localDate, 'session' AS kind FROM session_completions
-         WHERE localDate IN dates
-       UNION SELECT localDate, 'mood' FROM mood_entries
-         WHERE localDate IN dates
-       UNION SELECT localDate, 'thought' FROM thought_records
-         WHERE localDate IN dates AND status = 'complete'
-       UNION SELECT localDate, 'journal' FROM journal_entries
-         WHERE localDate IN dates
-     ) GROUP BY localDate`,
+     SELECT localDate, json_group_array(DISTINCT kind ORDER BY kind)
+     FROM (${buildCountedRecordsQuery('localDate IN dates')})
+     GROUP BY localDate`,
     [datesJson]
   );
 }
@@ -39,6 +45,24 @@ export async function listActiveDates(
      FROM (SELECT date FROM activity_days ORDER BY date)`
   );
   return JSON.parse(row?.dates ?? '[]');
+}
+
+export async function countActivityByDate(
+  connection: SqlConnection,
+  { startDate, endDate }: DateRange
+): Promise<ActivityCountsByDate> {
+  const rows = await connection.selectRows<{ date: LocalDate; counts: string }>(
+    `SELECT localDate AS date, json_group_object(kind, recordCount) AS counts
+     FROM (
+       SELECT localDate, kind, count(*) AS recordCount
+       FROM (${buildCountedRecordsQuery('localDate BETWEEN ?1 AND ?2')})
+       GROUP BY localDate, kind
+     ) GROUP BY localDate`,
+    [startDate, endDate]
+  );
+  return Object.fromEntries(
+    rows.map(row => [row.date, JSON.parse(row.counts)])
+  );
 }
 
 export async function listActivityDays(

@@ -1,11 +1,17 @@
 import { createExcerpt } from '../../domain/excerpt';
 import type { MoodEntry, MoodListItem } from '../../domain/moodEntry';
+import {
+  getRangeStart,
+  type MoodInsights,
+  type MoodRange,
+} from '../../domain/moodInsights';
 import type { Page } from '../../domain/page';
 import type { SqlConnection, StoredRow } from '../connection';
 import { insertRows, type ConflictPolicy } from '../insertRows';
 import { selectPage } from '../selectPage';
 
 type EntryRow = StoredRow<MoodEntry, 'tags'>;
+type InsightsRow = StoredRow<Omit<MoodInsights, 'range'>, 'days' | 'tagCounts'>;
 
 const COLUMNS = 'id, mood, tags, note, at, updatedAt, localDate';
 
@@ -66,6 +72,39 @@ export async function listRecentMoodTags(
     [RECENT_ENTRY_COUNT]
   );
   return rows.map(row => row.tag);
+}
+
+export async function getMoodInsights(
+  connection: SqlConnection,
+  range: MoodRange
+): Promise<MoodInsights> {
+  const [row] = await connection.selectRows<InsightsRow>(
+    `WITH ranged AS (
+       SELECT localDate, at, mood, tags FROM mood_entries
+       WHERE localDate BETWEEN ? AND ?
+     ), days AS (
+       SELECT localDate,
+         json_group_array(json_object('mood', mood, 'at', at) ORDER BY at) AS entries
+       FROM ranged GROUP BY localDate
+     ), tag_counts AS (
+       SELECT value AS tag, count(*) AS count
+       FROM ranged, json_each(tags) GROUP BY tag
+     )
+     SELECT
+       (SELECT count(*) FROM mood_entries) AS totalEntryCount,
+       (SELECT json_group_array(
+          json_object('date', localDate, 'entries', json(entries)) ORDER BY localDate
+        ) FROM days) AS days,
+       (SELECT json_group_array(json_object('tag', tag, 'count', count))
+        FROM tag_counts) AS tagCounts`,
+    [getRangeStart(range), range.endDate]
+  );
+  return {
+    range,
+    totalEntryCount: row?.totalEntryCount ?? 0,
+    days: JSON.parse(row?.days ?? '[]'),
+    tagCounts: JSON.parse(row?.tagCounts ?? '[]'),
+  };
 }
 
 export async function listMoodEntries(

@@ -27,4 +27,40 @@ export const mood = {
       'It will be removed from this phone. There is no cloud copy.',
     deleted: 'Check-in deleted',
   },
+  tooFewEntries: {
+    title: 'See how your mood moves',
+    first: 'A check-in takes two taps. After three, your chart appears here.',
+    remaining_one: 'One more check-in and your chart appears here.',
+    remaining_other: '{{count}} more check-ins and your chart appears here.',
+  },
+  emptyRange: {
+    title: 'No check-ins in the last {{dayCount}} days',
+    message:
+      'Your other check-ins are listed below. Add one whenever you like.',
+  },
+  range: { short: '{{dayCount}}d', long: 'Last {{dayCount}} days' },
+  chart: {
+    average: 'average of {{count, number}}',
+    summary_one:
+      'Mood chart, last {{dayCount}} days. 1 point, average {{mean}} out of 5.',
+    summary_other:
+      'Mood chart, last {{dayCount}} days. {{count, number}} points, average {{mean}} out of 5.',
+    noSelection: 'No point selected',
+    entryCount: 'check-ins',
+    dailyMean: '{{mean}} average',
+  },
+  weekdays: {
+    title: 'By weekday',
+    lowest: '{{weekday}}s run lowest',
+    average: '{{weekday}}: {{mean}} out of 5',
+    noEntries: '{{weekday}}: no check-ins',
+  },
+  tags: {
+    title: 'Most frequent tags',
+    count_one: '{{tag}}: 1 check-in',
+    count_other: '{{tag}}: {{count, number}} check-ins',
+    empty:
+      'Add a tag when you check in, and what comes up most will show here.',
+  },
+  history: { title: 'Check-ins', noMood: 'No mood picked' },
 } as const;

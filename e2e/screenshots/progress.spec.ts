@@ -1,0 +1,49 @@
+import { captureState } from '../support/captureState';
+import { test } from '../support/test';
+
+test('activity', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressTab('Progress');
+  await app.findText('best streak').waitFor();
+  await captureState(page, 'progress-activity', { isMainScreen: true });
+
+  await app
+    .findControl('slider', /^Streak calendar/)
+    .click({ position: { x: 245, y: 30 } });
+  await captureState(page, 'progress-selected-day');
+  await captureState(page, 'progress-thought-records', {
+    scrollTarget: app.findText('Thought records'),
+  });
+  await captureState(page, 'progress-assessments', {
+    scrollTarget: app.findText('Assessments'),
+  });
+});
+
+test('activity without records', async ({ app, page }) => {
+  await app.openApp({ scenario: 'empty' });
+  await app.findText('How are you doing?').waitFor();
+  await app.failNextOperation('read');
+  await app.pressTab('Progress');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'progress-failed');
+
+  await app.pressButton('Try again');
+  await captureState(page, 'progress-empty');
+  await captureState(page, 'progress-empty-cards', {
+    scrollTarget: app.findText('Thought records'),
+  });
+
+  await app.suspendReads();
+  await app.pressTab('Mood');
+  await captureState(page, 'progress-loading');
+});
+
+test('ten years of activity', async ({ app, page }) => {
+  await app.openApp({ scenario: 'large' });
+  await app.pressTab('Progress');
+  await app.pressButton('Earlier weeks');
+  await captureState(page, 'progress-earlier-weeks');
+
+  await app.pressButton(/^See all/);
+  await captureState(page, 'progress-assessment-history');
+});
