@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from './src/App';
 import { createDatabase } from './src/database/database';
@@ -12,8 +13,15 @@ import { createNotifier } from './src/services/notifier';
 import { openSqliteConnection } from './src/services/sqliteConnection';
 import { TimePicker } from './src/services/TimePicker';
 import type { Services } from './src/services/types';
-import { widgetStore } from './src/services/widgetStore';
+import {
+  createAndroidWidgetStore,
+  createIosWidgetStore,
+} from './src/services/widgetStore';
+import { registerAndroidWidget } from './src/widget/registerAndroidWidget';
 
+const isAndroid = Platform.OS === 'android';
+
+// Android also runs this file for background widget updates, so it must do no I/O.
 const services: Services = {
   database: createDatabase(openSqliteConnection),
   flagStore,
@@ -21,9 +29,12 @@ const services: Services = {
   deviceLocale,
   notifier: createNotifier(clock),
   fileTransfer,
-  widgetStore,
+  widgetStore: isAndroid
+    ? createAndroidWidgetStore(clock)
+    : createIosWidgetStore(),
   deviceLock,
   TimePicker,
 };
 
 registerRootComponent(() => createElement(App, { services }));
+if (isAndroid) registerAndroidWidget(services);

@@ -1,4 +1,8 @@
-import type { WidgetConfig } from '../../domain/widgetConfig';
+import {
+  parseWidgetState,
+  type WidgetConfig,
+  type WidgetState,
+} from '../../domain/widgetConfig';
 import type { SqlConnection } from '../connection';
 import { insertRows, type ConflictPolicy } from '../insertRows';
 
@@ -9,6 +13,16 @@ export async function getWidgetConfig(
     'SELECT opacity, updatedAt FROM widget_config'
   );
   return row ?? null;
+}
+
+export async function getWidgetState(
+  connection: SqlConnection
+): Promise<WidgetState> {
+  const [row] = await connection.selectRows(
+    `SELECT (SELECT opacity FROM widget_config) AS opacity,
+       (SELECT quoteOffset FROM settings) AS quoteOffset`
+  );
+  return parseWidgetState(row);
 }
 
 export function writeWidgetConfig(
