@@ -4,6 +4,7 @@ export const quotes = {
   save: 'Save to favourites',
   saved: 'Saved to favourites',
   savedLabel: 'Saved to favourites. Remove',
+  readFailed: 'Your favourites didn’t load.',
   favouritesWithCount: 'Favourites · {{total}}',
   favourites: {
     title: 'Favourites',
