@@ -10,6 +10,7 @@ import { QuoteCard } from '../../components/quotes/QuoteCard';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/layout';
+import { MoodCheckInCard } from '../mood/MoodCheckInCard';
 import { useQuoteOfTheDay } from '../quotes/useQuoteOfTheDay';
 import { HomeHero } from './HomeHero';
 
@@ -28,6 +29,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
           onOpenSettings={() => navigation.navigate('Settings')}
         />
         <HomeHero />
+        <MoodCheckInCard />
         <ShortcutGrid
           handlers={{
             reframe: () => navigation.navigate('ThoughtRecordEditor'),
