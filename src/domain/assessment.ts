@@ -31,8 +31,6 @@ export interface AssessmentItem {
   reversed: boolean;
 }
 
-export const RATINGS = [1, 2, 3, 4, 5] as const;
-
 /** Ratings from 1 to 5, keyed by item id. */
 const assessmentAnswersSchema = v.record(v.string(), createIntegerSchema(1, 5));
 

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { DURATIONS, SPACING } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+
+interface Props {
+  text: string;
+  hasInstruction: boolean;
+}
+
+const ENTERING_ANIMATION = FadeIn.duration(DURATIONS.medium);
+
+/** Takes the free height, so that the options below stay in one position. */
+export function Statement({ text, hasInstruction }: Props): ReactNode {
+  const { t } = useTranslation('assessment');
+  const isShort = useIsShortScreen();
+  return (
+    <Animated.View
+      entering={ENTERING_ANIMATION}
+      style={[styles.statement, !isShort && styles.spacious]}
+    >
+      <AppText variant="overline" tone="blue">
+        {t('overline')}
+      </AppText>
+      <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
+        {text}
+      </AppText>
+      {hasInstruction && !isShort && (
+        <AppText tone="secondary">{t('instruction')}</AppText>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: { flexGrow: 1, gap: SPACING.xs },
+  spacious: { gap: SPACING.md, paddingTop: SPACING.xxl },
+});
