@@ -16,6 +16,8 @@ interface Props {
   /** Makes a pressable chip a checkbox. */
   isSelected?: boolean;
   onPress?: () => void;
+  /** Replaces the text element that shows `label`. */
+  children?: ReactNode;
 }
 
 /** A 36-point pill inside a 44-point touch target. Lay chips out with `ChipGroup`. */
@@ -26,6 +28,7 @@ export function Chip({
   leading,
   isSelected,
   onPress,
+  children,
 }: Props): ReactNode {
   const { colors, accents } = useTheme();
   const tone = isSelected ? 'blue' : accent;
@@ -34,13 +37,15 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, { backgroundColor }]}>
       {isSelected ? <Icon name="checkmark" size={16} tone="blue" /> : leading}
-      <AppText
-        variant={tone ? 'labelSemibold' : 'label'}
-        tone={tone ?? 'primary'}
-        style={layoutStyles.shrink}
-      >
-        {label}
-      </AppText>
+      {children ?? (
+        <AppText
+          variant={tone ? 'labelSemibold' : 'label'}
+          tone={tone ?? 'primary'}
+          style={layoutStyles.shrink}
+        >
+          {label}
+        </AppText>
+      )}
     </View>
   );
 
@@ -69,7 +74,7 @@ const styles = StyleSheet.create({
   pill: {
     minWidth: SIZES.touchTarget,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
     flexDirection: 'row',

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { getDistortion } from '../../content/distortions';
 import type { DistortionId } from '../../domain/distortion';
 import { DISTORTION_ACCENTS } from '../../theme/accents';
+import { layoutStyles } from '../../theme/layout';
 import { DistortionGlyph } from '../art/DistortionGlyph';
 import { Chip } from '../common/Chip';
+import { DistortionName } from '../distortions/DistortionName';
 
 interface Props {
   distortionId: DistortionId;
@@ -12,12 +14,21 @@ interface Props {
 }
 
 export function DistortionChip({ distortionId, onPress }: Props): ReactNode {
+  const { name } = getDistortion(distortionId);
+  const accent = DISTORTION_ACCENTS[distortionId];
   return (
     <Chip
-      label={getDistortion(distortionId).name}
-      accent={DISTORTION_ACCENTS[distortionId]}
-      leading={<DistortionGlyph distortionId={distortionId} size={20} />}
+      label={name}
+      accent={accent}
+      leading={<DistortionGlyph distortionId={distortionId} size={18} />}
       onPress={onPress}
-    />
+    >
+      <DistortionName
+        name={name}
+        variant="labelSemibold"
+        tone={accent}
+        style={layoutStyles.shrink}
+      />
+    </Chip>
   );
 }

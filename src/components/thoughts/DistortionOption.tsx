@@ -8,6 +8,7 @@ import { DistortionGlyph } from '../art/DistortionGlyph';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { DistortionName } from '../distortions/DistortionName';
 
 interface Props {
   distortion: Distortion;
@@ -37,7 +38,7 @@ export function DistortionOption({
     >
       <DistortionGlyph distortionId={distortion.id} size={36} />
       <View style={layoutStyles.fill}>
-        <AppText variant="bodySemibold">{distortion.name}</AppText>
+        <DistortionName name={distortion.name} variant="bodySemibold" />
         <AppText variant="label" tone="secondary">
           {distortion.summary}
         </AppText>

@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/common/EmptyState';
 import { NoResultsState } from '../../components/common/NoResultsState';
 import { PagedList } from '../../components/common/PagedList';
 import { SearchField } from '../../components/common/SearchField';
-import { ReframeIllustration } from '../../components/thoughts/ReframeIllustration';
 import { ThoughtRecordCard } from '../../components/thoughts/ThoughtRecordCard';
 import type { ThoughtListItem } from '../../domain/thoughtRecordListItem';
 import { useSearch } from '../../hooks/useSearch';
 import { useSearchThoughtRecordsInfiniteQuery } from '../../store/thoughtRecordsApi';
+import { NoRecordsState } from './NoRecordsState';
 import { UnsavedThoughtRecords } from './UnsavedThoughtRecords';
 
 export function ThoughtRecordList(): ReactNode {
@@ -57,13 +56,7 @@ export function ThoughtRecordList(): ReactNode {
         isSearching ? (
           <NoResultsState onClearSearch={search.clearQuery} />
         ) : (
-          <EmptyState
-            illustration={<ReframeIllustration />}
-            title={t('empty.title')}
-            message={t('empty.message')}
-            actionLabel={t('empty.action')}
-            onAction={() => navigation.navigate('ThoughtRecordEditor')}
-          />
+          <NoRecordsState />
         )
       }
     />

@@ -7,7 +7,9 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ValidatedFieldName } from '../../domain/thoughtRecordForm';
-import { SPACING } from '../../theme/layout';
+
+// Keeps the heading of a part in view above its first field.
+const TOP_MARGIN = 48;
 
 // The error is at the bottom of a field, so a taller field shows only its end.
 const MAX_VISIBLE_HEIGHT = 300;
@@ -22,7 +24,7 @@ interface FieldScroller {
   /** For a view that starts at the top of the scroll view and contains every field. */
   contentRef: RefObject<View | null>;
   registerFields: RegisterFields;
-  scrollToField: (name: ValidatedFieldName) => void;
+  scrollToField: (name: ValidatedFieldName) => Promise<void>;
 }
 
 export function useScrollToField(): FieldScroller {
@@ -43,7 +45,7 @@ export function useScrollToField(): FieldScroller {
       .get(name)
       ?.measureLayout(contentRef.current, (_left, top, _width, height) =>
         scrollViewRef.current?.scrollTo({
-          y: top + Math.max(height - MAX_VISIBLE_HEIGHT, -SPACING.lg),
+          y: top + Math.max(height - MAX_VISIBLE_HEIGHT, -TOP_MARGIN),
           animated: !isMotionReduced,
         })
       );
