@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, FIXED_COLORS } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/layout';
+import { AppIcon } from './AppIcon';
 
 const ICON_SIZE = 58;
 
@@ -10,10 +11,7 @@ const ICON_SIZE = 58;
 export function AppIconRow(): ReactNode {
   return (
     <View style={styles.row}>
-      <Image
-        source={require('../../../assets/rounded-icon.png')}
-        style={styles.icon}
-      />
+      <AppIcon style={styles.icon} />
       <View style={styles.icon} />
       <View style={styles.icon} />
       <View style={styles.icon} />
@@ -31,6 +29,7 @@ const styles = StyleSheet.create({
     width: ICON_SIZE,
     height: ICON_SIZE,
     borderRadius: RADII.tile,
+    overflow: 'hidden',
     backgroundColor: applyOpacity(FIXED_COLORS.onFill, 0.2),
   },
 });
