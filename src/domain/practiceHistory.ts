@@ -1,5 +1,5 @@
 import type { PracticeAttempt } from './practiceAttempt';
-import { shuffleItems, type Random } from './shuffle';
+import { shuffleItems, type Random } from './random';
 
 /** The latest attempt at each attempted item, least recent first. */
 export type PracticeHistory = Pick<PracticeAttempt, 'itemId' | 'isCorrect'>[];

@@ -1,6 +1,6 @@
 import type { Distortion, DistortionId } from './distortion';
 import type { PracticeAnswerId } from './practiceAttempt';
-import { shuffleItems, type Random } from './shuffle';
+import { pickWeightedItem, shuffleItems, type Random } from './random';
 
 interface OptionConstraints {
   requiredIds: readonly PracticeAnswerId[];
@@ -8,7 +8,31 @@ interface OptionConstraints {
   excludedIds: readonly DistortionId[];
 }
 
+interface Candidate {
+  id: DistortionId;
+  lookAlikeId: DistortionId;
+  weight: number;
+}
+
 const DISTORTION_OPTION_COUNT = 3;
+
+/**
+ * A label that is defensible for most items is seldom a wrong option, so it would
+ * usually be correct when offered. Its weight compensates for that.
+ */
+function listCandidates(distortions: readonly Distortion[]): Candidate[] {
+  const items = distortions.flatMap(distortion => distortion.practiceItems);
+  return distortions.map(({ id, confusedWith }) => {
+    const eligibleItems = items.filter(
+      item => !item.defensibleIds.includes(id)
+    );
+    return {
+      id,
+      lookAlikeId: confusedWith.distortionId,
+      weight: items.length / eligibleItems.length,
+    };
+  });
+}
 
 function listCombinations<Item>(items: Item[], size: number): Item[][] {
   if (size === 0) return [[]];
@@ -20,10 +44,14 @@ function listCombinations<Item>(items: Item[], size: number): Item[][] {
   );
 }
 
-function hasLookAlikePair(distortions: readonly Distortion[]): boolean {
-  return distortions.some(({ confusedWith }) =>
-    distortions.some(({ id }) => id === confusedWith.distortionId)
+function hasLookAlikePair(candidates: readonly Candidate[]): boolean {
+  return candidates.some(({ lookAlikeId }) =>
+    candidates.some(({ id }) => id === lookAlikeId)
   );
+}
+
+function multiplyWeights(candidates: readonly Candidate[]): number {
+  return candidates.reduce((product, { weight }) => product * weight, 1);
 }
 
 /**
@@ -36,17 +64,21 @@ export function selectOptions(
   { requiredIds, excludedIds }: OptionConstraints,
   random: Random
 ): PracticeAnswerId[] {
-  const allowed = distortions.filter(({ id }) => !excludedIds.includes(id));
+  const allowed = listCandidates(distortions).filter(
+    ({ id }) => !excludedIds.includes(id)
+  );
   const required = allowed.filter(({ id }) => requiredIds.includes(id));
   const optional = allowed.filter(({ id }) => !requiredIds.includes(id));
-  const combinations = shuffleItems(
-    listCombinations(optional, DISTORTION_OPTION_COUNT - required.length),
-    random
+  const combinations = listCombinations(
+    optional,
+    DISTORTION_OPTION_COUNT - required.length
   ).map(distractors => [...required, ...distractors]);
+  const pairedCombinations = combinations.filter(hasLookAlikePair);
 
-  const selected = combinations.find(hasLookAlikePair) ?? combinations[0];
-  if (!selected) {
-    throw new Error(`excludedIds [${excludedIds}] leave too few distortions`);
-  }
+  const selected = pickWeightedItem(
+    pairedCombinations.length > 0 ? pairedCombinations : combinations,
+    multiplyWeights,
+    random
+  );
   return [...shuffleItems(selected, random).map(({ id }) => id), 'undistorted'];
 }

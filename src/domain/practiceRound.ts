@@ -2,7 +2,7 @@ import type { Distortion, PracticeItem } from './distortion';
 import type { PracticeAnswerId } from './practiceAttempt';
 import { prioritiseItems, type PracticeHistory } from './practiceHistory';
 import { selectOptions } from './practiceOptions';
-import { shuffleItems, type Random } from './shuffle';
+import { shuffleItems, type Random } from './random';
 
 export interface ClassifiedItem extends PracticeItem {
   correctAnswerId: PracticeAnswerId;

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Distortion } from '../../domain/distortion';
+import { DISTORTION_IDS, type Distortion } from '../../domain/distortion';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { DISTORTION_ACCENTS } from '../../theme/accents';
-import { layoutStyles, SPACING } from '../../theme/layout';
+import { SPACING } from '../../theme/layout';
 import { DistortionGlyph } from '../art/DistortionGlyph';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -25,38 +25,52 @@ export function DistortionTile({
 }: Props): ReactNode {
   const { t } = useTranslation('distortions');
   const isCompact = useIsCompact();
-  const countLabel =
-    recordCount > 0 && t('recordCount', { count: recordCount });
+  const isSecondColumn = DISTORTION_IDS.indexOf(id) % 2 === 1;
   return (
     <Card
-      aria-label={[name, summary, countLabel].filter(Boolean).join('. ')}
       glowAccent={DISTORTION_ACCENTS[id]}
       onPress={onPress}
-      style={[styles.tile, isCompact ? styles.fullWidth : styles.halfWidth]}
+      style={[
+        styles.tile,
+        isCompact ? styles.fullWidth : styles.halfWidth,
+        isSecondColumn && styles.secondColumn,
+      ]}
     >
-      <View style={[layoutStyles.spacedRow, styles.glyphRow]}>
+      <View style={styles.text}>
+        <DistortionName
+          name={name}
+          variant={isCompact ? 'heading' : 'tileHeading'}
+          style={styles.name}
+        />
+        <AppText variant="label" tone="secondary">
+          {summary}
+        </AppText>
+      </View>
+      <View style={styles.glyphRow}>
         <DistortionGlyph distortionId={id} size={44} />
-        {countLabel && (
+        {recordCount > 0 && (
           <AppText variant="caption" tone="secondary" style={styles.count}>
-            {countLabel}
+            {t('recordCount', { count: recordCount })}
           </AppText>
         )}
       </View>
-      <DistortionName
-        name={name}
-        variant={isCompact ? 'heading' : 'tileHeading'}
-      />
-      <AppText variant="label" tone="secondary">
-        {summary}
-      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: SPACING.md, paddingBottom: SPACING.lg, gap: 2 },
-  halfWidth: { flexBasis: '40%', flexGrow: 1 },
+  tile: {
+    // Reversed so that a screen reader reads the name before the count.
+    flexDirection: 'column-reverse',
+    padding: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
+  halfWidth: { flexBasis: '36%', flexGrow: 1 },
   fullWidth: { width: '100%' },
-  glyphRow: { alignItems: 'flex-start', marginBottom: SPACING.sm },
-  count: { padding: SPACING.xs },
+  // Fits the longest name that cannot wrap, "Overgeneralisation".
+  secondColumn: { minWidth: 171 },
+  text: { flexGrow: 1, gap: 2 },
+  name: { letterSpacing: -0.3 },
+  glyphRow: { flexDirection: 'row' },
+  count: { flex: 1, padding: SPACING.xs, textAlign: 'right' },
 });

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { LeadParagraph } from './LeadParagraph';
 
 interface Props {
   icon: IconName;
@@ -29,7 +30,7 @@ export function ExplanationCard({
           {title}
         </AppText>
       </View>
-      <AppText>{body}</AppText>
+      <LeadParagraph text={body} />
     </Card>
   );
 }

@@ -5,9 +5,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { findDifference, getDistortion } from '../../content/distortions';
 import type { PracticeAnswerId } from '../../domain/practiceAttempt';
 import type { PracticeQuestion } from '../../domain/practiceRound';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
+import { DistortionName } from '../distortions/DistortionName';
 
 interface Props {
   question: PracticeQuestion;
@@ -20,6 +22,7 @@ export function AnswerFeedback({
 }: Props): ReactNode {
   const { t } = useTranslation('practice');
   const { colors, accents } = useTheme();
+  const isCompact = useIsCompact();
   const isCorrect = answerId === correctAnswerId;
   const accent = isCorrect ? 'green' : 'blue';
   const difference = findDifference(correctAnswerId, answerId);
@@ -39,9 +42,12 @@ export function AnswerFeedback({
 
   return (
     <View style={[styles.card, { backgroundColor: accents[accent].tint }]}>
-      <AppText role="heading" variant="subheading" tone={accent}>
-        {title}
-      </AppText>
+      <DistortionName
+        role="heading"
+        name={title}
+        variant={isCompact ? 'bodySemibold' : 'subheading'}
+        tone={accent}
+      />
       <AppText>{explanation}</AppText>
       {difference !== null && (
         <View style={[styles.difference, { borderColor: colors.border }]}>

@@ -17,10 +17,12 @@ export function MissCard({
 }: Props): ReactNode {
   const { t } = useTranslation('practice');
   const distortion = getDistortion(distortionId);
+  const { summary, question } = distortion;
   const description =
     correctAnswerId === 'undistorted'
       ? t('summary.undistortedReview')
-      : (findDifference(correctAnswerId, answerId) ?? distortion.summary);
+      : (findDifference(correctAnswerId, answerId) ??
+        t('summary.distortedReview', { summary, question }));
   return (
     <DistortionLinkCard
       distortion={distortion}

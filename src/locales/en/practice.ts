@@ -5,7 +5,7 @@ export const practice = {
     action: 'Practise',
   },
   question: 'Which fits this thought best?',
-  instruction: 'Choose the closest fit. Some thoughts are painful but fair.',
+  instruction: 'Choose the closest fit. Some thoughts are fair.',
   undistorted: 'It’s a fair thought',
   option: {
     correct: '{{label}}, the right answer',
@@ -19,7 +19,7 @@ export const practice = {
   },
   next: 'Next thought',
   finish: 'See how you did',
-  saveFailed: 'Your last answer didn’t save.',
+  saveFailed: 'That answer didn’t save.',
   summary: {
     spotted: 'spotted',
     score: '{{correctCount}} of {{total}} spotted',
@@ -32,8 +32,9 @@ export const practice = {
     missed_one: 'The one you missed will come round again.',
     missed_other: 'The ones you missed will come round again.',
     review: 'Worth another look',
+    distortedReview: '{{summary}}. Ask yourself: {{question}}',
     undistortedReview:
-      'You chose this for a fair thought. Its page says when a thought is simply true.',
+      'You chose this for a fair thought. Its page explains when such a thought is true.',
     restart: 'Five more',
   },
   progress: {

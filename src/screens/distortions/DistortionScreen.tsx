@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { TextButton } from '../../components/common/TextButton';
 import { DistortionIntro } from '../../components/distortions/DistortionIntro';
 import { DistortionLesson } from '../../components/distortions/DistortionLesson';
 import { DistortionLinkCard } from '../../components/distortions/DistortionLinkCard';
 import { DistortionPageFrame } from '../../components/distortions/DistortionPageFrame';
+import { LeadParagraph } from '../../components/distortions/LeadParagraph';
 import { PageSection } from '../../components/distortions/PageSection';
 import { SessionLinkCard } from '../../components/distortions/SessionLinkCard';
 import { QuoteCard } from '../../components/quotes/QuoteCard';
@@ -52,7 +52,7 @@ export function DistortionScreen({
       <DistortionLesson distortion={distortion} />
       <PageSection title={t('whenTrue')}>
         <View>
-          <AppText>{distortion.whenTrue}</AppText>
+          <LeadParagraph text={distortion.whenTrue} />
           <TextButton
             label={t('common:getHelp')}
             icon="help-buoy-outline"

@@ -1,0 +1,68 @@
+import { captureState } from '../support/captureState';
+import { test } from '../support/test';
+
+const SECTION_TITLES = {
+  examples: 'In real life',
+  reasons: 'Why it’s tempting',
+  technique: 'Three more questions',
+  'when-true': 'When it’s simply true',
+  further: 'Go further',
+  usage: 'In your own thinking',
+};
+
+async function openLibrary(app, scenario) {
+  await app.openApp({ scenario });
+  await app.pressTab('Thoughts');
+  await app.pressTab('Distortions');
+}
+
+test('distortion library', async ({ app, page }) => {
+  await openLibrary(app, 'sample');
+  await captureState(page, 'distortions-library', { isMainScreen: true });
+
+  for (const name of ['Overgeneralisation', 'Magnification', 'Discounting']) {
+    await app.pressButton(new RegExp(`^${name}`));
+    await captureState(page, `distortion-${name.toLowerCase()}`);
+    await app.pressButton('Back');
+  }
+});
+
+test('distortion page', async ({ app, page }) => {
+  await openLibrary(app, 'sample');
+  await app.pressButton(/^Labelling/);
+  await captureState(page, 'distortion-page', { isMainScreen: true });
+
+  for (const [section, title] of Object.entries(SECTION_TITLES)) {
+    await captureState(page, `distortion-page-${section}`, {
+      isMainScreen: section === 'examples',
+      scrollTarget: app.findText(title),
+    });
+  }
+
+  await app.pressButton('Back');
+  await app.pressButton(/^Jumping to conclusions/);
+  await app.pressButton('See all your balanced thoughts');
+  await captureState(page, 'distortion-balanced-thoughts');
+});
+
+test('distortion pages without their records', async ({ app, page }) => {
+  const scrollTarget = app.findText('In your own thinking');
+  await app.openApp({ scenario: 'empty' });
+  await app.pressTab('Thoughts');
+  await page.getByLabel('Loading').waitFor({ state: 'hidden' });
+  await app.failNextOperation('read');
+  await app.pressTab('Distortions');
+  await captureState(page, 'distortions-library-failed');
+
+  await app.pressButton('Try again');
+  await app.pressButton(/^Mental filter/);
+  await captureState(page, 'distortion-usage-empty', { scrollTarget });
+
+  await app.failNextOperation('read');
+  await app.pressButton(/^Often confused with/);
+  await captureState(page, 'distortion-usage-failed', { scrollTarget });
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'distortion-usage-loading', { scrollTarget });
+});
