@@ -71,12 +71,12 @@ export function PathCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', minHeight: 112 },
   active: { borderWidth: 2 },
-  thumbnail: { width: '30%' },
+  thumbnail: { width: '29%' },
   banner: { aspectRatio: 3.6 },
   content: {
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md + 2,
   },
 });

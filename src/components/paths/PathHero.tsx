@@ -15,15 +15,26 @@ import { AppText } from '../common/AppText';
 interface Props {
   path: Path;
   progress: PathProgress;
+  isActive: boolean;
   /** Follows the description, in the dark theme. */
   children: ReactNode;
 }
 
 /** A path's landscape and trail, with its title on the ground below. */
-export function PathHero({ path, progress, children }: Props): ReactNode {
+export function PathHero({
+  path,
+  progress,
+  isActive,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation('paths');
   const { completionFlags, completedCount, percentage } = progress;
   const total = path.sessions.length;
+  const progressLabel = t('detail.progress', {
+    completedCount,
+    total,
+    percentage,
+  });
   const backgroundColor = LANDSCAPES[path.id].colors.ground;
   return (
     <ColorSchemeContext value="dark">
@@ -33,7 +44,9 @@ export function PathHero({ path, progress, children }: Props): ReactNode {
         </LandscapeHero>
         <View style={[layoutStyles.column, styles.text]}>
           <AppText variant="overline" tone={PATH_ACCENTS[path.id]}>
-            {t('detail.progress', { completedCount, total, percentage })}
+            {isActive
+              ? t('detail.activeProgress', { progress: progressLabel })
+              : progressLabel}
           </AppText>
           <AppText role="heading" variant="title">
             {path.title}

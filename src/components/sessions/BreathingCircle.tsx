@@ -16,9 +16,9 @@ import { applyOpacity } from '../../theme/colors';
 import { RADII } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 
-const MIN_SCALE = 0.66;
+const MIN_SCALE = 0.7;
 const MIN_OPACITY = 0.35;
-const DISC_INSETS = ['6%', '14%', '22%'] as const;
+const DISC_INSETS = ['4%', '11%', '18%'] as const;
 
 interface Props {
   phase: BreathPhase;
@@ -58,7 +58,7 @@ export function BreathingCircle({ phase, isRunning }: Props): ReactNode {
 
   const discStyle = {
     backgroundColor: applyOpacity(fill, 0.14),
-    boxShadow: `0 0 72px 16px ${applyOpacity(fill, 0.1)}`,
+    boxShadow: `0 0 96px 40px ${applyOpacity(fill, 0.09)}`,
   };
   return (
     <Animated.View

@@ -40,6 +40,8 @@ export function ClosingSummary({
     <>
       <LandscapeHero pathId={path.id} aspectRatio={1.6}>
         <Trail
+          // Restarts the animation if the refetched progress arrives after the first render.
+          key={progress.completedCount}
           pathId={path.id}
           completionFlags={progress.completionFlags}
           animatedIndex={session.order - 1}

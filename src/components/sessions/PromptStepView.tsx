@@ -27,7 +27,7 @@ export function PromptStepView({
   onChange,
 }: Props): ReactNode {
   const { t } = useTranslation('paths');
-  const { accents } = useTheme();
+  const { colors } = useTheme();
   const isCompact = useIsCompact();
   return (
     <>
@@ -47,10 +47,7 @@ export function PromptStepView({
       {earlierAnswers.map(({ source, sessionOrder, question, answer }) => (
         <View
           key={question}
-          style={[
-            styles.earlierAnswer,
-            { backgroundColor: accents.neutral.tint },
-          ]}
+          style={[styles.earlierAnswer, { backgroundColor: colors.input }]}
         >
           <AppText variant="overline" tone="secondary">
             {t(`prompt.earlier.${source}`, { sessionOrder })}

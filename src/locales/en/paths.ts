@@ -4,7 +4,7 @@ export const paths = {
   activePath: 'Your path',
   percentage: '{{percentage}}%',
   cardLabel: '{{title}}. {{theme}}. {{percentage}}% complete',
-  activeCardLabel: '{{label}}. Your path',
+  activeCardLabel: 'Your path. {{label}}',
   retake: 'Retake the assessment',
   task: {
     beforeNext: 'Before next time',
@@ -13,6 +13,7 @@ export const paths = {
   },
   detail: {
     progress: '{{completedCount}} of {{total}} sessions · {{percentage}}%',
+    activeProgress: 'Your path · {{progress}}',
     activate: 'Make this my path',
     activated: 'Home now follows this path',
     activationFailed: 'This path wasn’t set as yours.',
@@ -83,12 +84,13 @@ export const paths = {
       pathFinished: 'You reached the top',
     },
     pathMessage:
-      'All seven sessions are behind you. They stay here, with your answers, for whenever you need them.',
+      'That is all seven sessions. They stay here with your answers, for when you need them.',
     streak: '{{dayCount, number}}-day streak',
     takeaway: 'In your words',
   },
   answers: {
     overline: '{{pathTitle}} · Session {{order}}',
+    title: 'Your answers',
     none: 'No written answers.',
     repeat: 'Repeat this session',
     continue: 'Continue this session',

@@ -17,8 +17,9 @@ import {
   getPathProgress,
   type CompletedSessions,
 } from '../../domain/pathProgress';
+import { useSettings } from '../../hooks/useSettings';
 import { layoutStyles, SPACING } from '../../theme/layout';
-import { ActivePathControl } from './ActivePathControl';
+import { ActivatePathButton } from './ActivatePathButton';
 
 interface Props {
   path: Path;
@@ -33,6 +34,7 @@ export function PathDetail({
 }: Props): ReactNode {
   const { t } = useTranslation('paths');
   const navigation = useNavigation();
+  const isActive = useSettings().activePathId === path.id;
   const progress = getPathProgress(path, completedSessions);
   const { nextSession } = progress;
   const latestSession = findLatestCompletedSession(path, completedSessions);
@@ -69,8 +71,8 @@ export function PathDetail({
       footer={renderMainAction()}
     >
       <PathScrollView path={path}>
-        <PathHero path={path} progress={progress}>
-          <ActivePathControl pathId={path.id} />
+        <PathHero path={path} progress={progress} isActive={isActive}>
+          {!isActive && <ActivatePathButton pathId={path.id} />}
         </PathHero>
         <View style={[layoutStyles.column, styles.cards]}>
           {!nextSession && (

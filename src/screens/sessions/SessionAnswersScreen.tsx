@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
-import { IconButton } from '../../components/common/IconButton';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { TextButton } from '../../components/common/TextButton';
 import { TitleHeader } from '../../components/common/TitleHeader';
 import { CompletionCard } from '../../components/sessions/CompletionCard';
 import { TaskCard } from '../../components/sessions/TaskCard';
@@ -20,6 +21,7 @@ import {
   useListStartedSessionIdsQuery,
 } from '../../store/sessionsApi';
 import { PATH_ACCENTS } from '../../theme/accents';
+import { layoutStyles } from '../../theme/layout';
 
 export function SessionAnswersScreen({
   navigation,
@@ -48,19 +50,7 @@ export function SessionAnswersScreen({
   return (
     <Screen
       accent={PATH_ACCENTS[session.pathId]}
-      header={
-        <NavigationHeader>
-          {hasAnswers && (
-            <View style={styles.trailing}>
-              <IconButton
-                icon="trash-outline"
-                label={t('answers.clear')}
-                onPress={() => setIsConfirmingClear(true)}
-              />
-            </View>
-          )}
-        </NavigationHeader>
-      }
+      header={<NavigationHeader />}
       footer={
         <Button
           label={t(isStarted ? 'answers.continue' : 'answers.repeat')}
@@ -74,6 +64,19 @@ export function SessionAnswersScreen({
           <>
             <TitleHeader overline={overline} title={session.title} />
             <TaskCard task={session.task} variant="past" />
+            <View style={layoutStyles.spacedRow}>
+              <AppText role="heading" variant="subheading">
+                {t('answers.title')}
+              </AppText>
+              {hasAnswers && (
+                <TextButton
+                  label={t('answers.clear')}
+                  icon="trash-outline"
+                  accent="red"
+                  onPress={() => setIsConfirmingClear(true)}
+                />
+              )}
+            </View>
           </>
         }
         renderItem={completion => (
@@ -93,7 +96,3 @@ export function SessionAnswersScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { marginLeft: 'auto' },
-});
