@@ -30,9 +30,6 @@ test('first assessment', async ({ app, page }) => {
   await captureState(page, 'results-tie', {
     scrollTarget: app.findText('Strengths'),
   });
-  await captureState(page, 'results-first', {
-    scrollTarget: page.getByRole('img', { name: /Radar chart/ }),
-  });
 
   await app.pressButton('Close');
   await captureState(page, 'home-recommended');
@@ -41,22 +38,18 @@ test('first assessment', async ({ app, page }) => {
 test('retake', async ({ app, page }) => {
   await app.openApp({ scenario: 'sample' });
   await app.pressTab('Progress');
-  const resultRow = app.findControl('button', /2 January.*Anger/);
-  await resultRow.waitFor();
-  await app.failNextOperation('read');
-  await resultRow.click();
-  await app.findText('That didn’t load').waitFor();
-  await captureState(page, 'results-failed');
-
-  await app.pressButton('Try again');
+  await app.pressButton(/2 January.*Anger/);
+  await app.findText('Strengths').waitFor();
+  // The radar grows on a canvas, where a wait for a stable DOM cannot see it.
+  await page.clock.runFor(1_000);
+  await captureState(page, 'results', { isMainScreen: true });
   await captureState(page, 'results-facets', {
     scrollTarget: app.findText('What your scores mean'),
   });
 
   await app.pressButton('Close');
-  await resultRow.click();
-  await app.findText('Strengths').waitFor();
-  // The radar grows on a canvas, where a wait for a stable DOM cannot see it.
-  await page.clock.runFor(1_000);
-  await captureState(page, 'results', { isMainScreen: true });
+  await app.failNextOperation('read');
+  await app.pressButton(/10 October.*Discipline/);
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'results-failed');
 });

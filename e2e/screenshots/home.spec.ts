@@ -19,4 +19,22 @@ test('home with an active path', async ({ app, page }) => {
   await app.openApp({ failure: 'read' });
   await app.findText('That didn’t load').waitFor();
   await captureState(page, 'home-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'home-loading');
+});
+
+test('home with a finished path', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressTab('Paths');
+  await app.pressButton(/^Discipline and resilience/);
+  await app.pressButton('Make this my path');
+  await app.findText('Home now follows this path').waitFor();
+  await app.restartApp();
+  await app.findText('Discipline path complete').waitFor();
+  await captureState(page, 'home-finished-path');
+  await captureState(page, 'home-shortcuts', {
+    scrollTarget: app.findControl('button', 'Reframe'),
+  });
 });

@@ -54,10 +54,14 @@ export function RatingOptions({ label, value, onChange }: Props): ReactNode {
         onPress={() => onChange(rating)}
         style={[layoutStyles.row, styles.option, optionStyle]}
       >
-        <View style={[styles.number, { backgroundColor: numberColor }]}>
+        <View
+          testID="fixed-size-text"
+          style={[styles.number, { backgroundColor: numberColor }]}
+        >
           <AppText
             variant="bodySemibold"
             tone={isSelected ? 'onFill' : 'primary'}
+            allowFontScaling={false}
           >
             {rating}
           </AppText>
@@ -85,8 +89,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   number: {
-    minWidth: 34,
-    minHeight: 34,
+    width: 34,
+    height: 34,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',

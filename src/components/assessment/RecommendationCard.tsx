@@ -21,7 +21,7 @@ export function RecommendationCard({
   const { title, description } = getPath(pathId);
   const [firstTiedPathId] = tiedPathIds;
   return (
-    <LandscapeCard pathId={pathId} aspectRatio={2.9}>
+    <LandscapeCard pathId={pathId} aspectRatio={2.7}>
       <AppText variant="overline" tone={PATH_ACCENTS[pathId]}>
         {t('overline')}
       </AppText>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ColorSchemeContext } from '../../theme/useTheme';
 import { LANDSCAPES } from '../art/landscapeShapes';
+import { LandscapeStatusBar } from '../art/LandscapeStatusBar';
 import { Screen } from './Screen';
 import type { ScreenFrameProps } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -18,6 +19,7 @@ export function NightScreen({ children, ...frameProps }: Props): ReactNode {
         {...frameProps}
       >
         <ScreenScrollView isFullBleed>{children}</ScreenScrollView>
+        <LandscapeStatusBar pathId="direction" />
       </Screen>
     </ColorSchemeContext>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { layoutStyles, SPACING } from '../../theme/layout';
+import { TYPOGRAPHY } from '../../theme/typography';
 import { AppText } from './AppText';
 
 interface Props {
@@ -14,7 +15,13 @@ interface Props {
   children?: ReactNode;
 }
 
-const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const LONG_TITLE_SCALE = 0.92;
+
+const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  style: { fontSize: TYPOGRAPHY.title.fontSize * LONG_TITLE_SCALE },
+};
 
 /** An overline above a large title. */
 export function TitleHeader({

@@ -12,7 +12,7 @@ export const home = {
     best: ' · best {{bestStreak, number}}',
     recent: '{{activeDayCount}} of the last {{dayCount}} days',
     summary: 'Current streak {{current}}, best {{bestStreak, number}}',
-    lapsedSummary: '{{summary}}. Active on {{recent}}',
+    lapsedSummary: '{{summary}}. {{recent}} were active',
   },
   openPath: 'Open {{title}}, {{completedCount}} of {{total}} sessions done',
   start: {

@@ -9,6 +9,7 @@ import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { TitleHeader } from '../../components/common/TitleHeader';
+import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
 import type { PathId } from '../../domain/path';
 import { useAction } from '../../hooks/useAction';
 import { useSettings } from '../../hooks/useSettings';
@@ -32,7 +33,7 @@ export function ResultsScreen({
   function renderFooter(pathId: PathId): ReactNode {
     const isActive = pathId === activePathId;
     return (
-      <>
+      <DoubleTapGuard actionKey={pathId}>
         {start.hasFailed && (
           <InlineError
             message={t('common:changeFailed')}
@@ -43,7 +44,7 @@ export function ResultsScreen({
           label={t(isActive ? 'results.continuePath' : 'results.startPath')}
           onPress={() => start.run(pathId)}
         />
-      </>
+      </DoubleTapGuard>
     );
   }
 

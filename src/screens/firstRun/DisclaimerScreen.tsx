@@ -37,7 +37,7 @@ export function DisclaimerScreen({
         </>
       }
     >
-      <LandscapeHero pathId="direction" aspectRatio={isShort ? 2.8 : 1.55} />
+      <LandscapeHero pathId="direction" aspectRatio={isShort ? 2.1 : 1.55} />
       <View style={[layoutStyles.column, styles.content]}>
         <View>
           <AppText role="heading" variant="display">
@@ -54,5 +54,5 @@ export function DisclaimerScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.screen },
+  content: { gap: SPACING.screen, paddingTop: SPACING.xs },
 });

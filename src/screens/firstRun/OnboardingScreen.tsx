@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LandscapeCard } from '../../components/art/LandscapeCard';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { ButtonRow } from '../../components/common/ButtonRow';
 import { InlineError } from '../../components/common/InlineError';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { TextButton } from '../../components/common/TextButton';
 import { TitleHeader } from '../../components/common/TitleHeader';
+import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
 import { getPath } from '../../content/paths';
 import { useAction } from '../../hooks/useAction';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useFinishOnboardingMutation } from '../../store/startupApi';
 import { SPACING } from '../../theme/layout';
@@ -23,6 +26,8 @@ export function OnboardingScreen({
   navigation,
 }: StackScreenProps<'Onboarding'>): ReactNode {
   const { t } = useTranslation(['firstRun', 'common']);
+  const isShort = useIsShortScreen();
+  const ButtonLayout = isShort ? ButtonRow : Fragment;
   const [finishOnboarding] = useFinishOnboardingMutation();
   const finish = useAction(async (routeNames: ('Tabs' | 'Assessment')[]) => {
     await finishOnboarding().unwrap();
@@ -35,23 +40,25 @@ export function OnboardingScreen({
   return (
     <Screen
       footer={
-        <>
+        <DoubleTapGuard actionKey="onboarding">
           {finish.hasFailed && (
             <InlineError
               message={t('common:changeFailed')}
               onRetry={finish.retry}
             />
           )}
-          <Button
-            label={t('onboarding.takeAssessment')}
-            onPress={() => finish.run(['Tabs', 'Assessment'])}
-          />
-          <Button
-            label={t('onboarding.skip')}
-            variant="secondary"
-            onPress={() => finish.run(['Tabs'])}
-          />
-        </>
+          <ButtonLayout>
+            <Button
+              label={t('onboarding.takeAssessment')}
+              onPress={() => finish.run(['Tabs', 'Assessment'])}
+            />
+            <Button
+              label={t('onboarding.skip')}
+              variant="secondary"
+              onPress={() => finish.run(['Tabs'])}
+            />
+          </ButtonLayout>
+        </DoubleTapGuard>
       }
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
@@ -59,7 +66,11 @@ export function OnboardingScreen({
           overline={t('onboarding.overline')}
           title={t('onboarding.title')}
         />
-        <LandscapeCard pathId="direction" completionFlags={UNSTARTED_FLAGS}>
+        <LandscapeCard
+          pathId="direction"
+          aspectRatio={isShort ? 2.4 : 1.8}
+          completionFlags={UNSTARTED_FLAGS}
+        >
           <AppText role="heading" variant="subheading">
             {t('onboarding.assessmentTitle')}
           </AppText>
