@@ -23,6 +23,7 @@ export const browserFileTransfer: FileTransfer = {
   },
   pickFile: () =>
     new Promise(resolve => {
+      throwIfFailing('pick');
       const input = document.createElement('input');
       input.type = 'file';
       input.addEventListener('cancel', () => resolve(null));

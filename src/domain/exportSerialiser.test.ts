@@ -5,7 +5,7 @@ import { parseExport } from './restoreParser';
 
 const FIXTURE = JSON.parse(FIXTURE_TEXT);
 
-// 20,000 Bengali characters, which take 60,000 bytes.
+// The bodies total 20,000 Bengali characters, which take 60,000 bytes.
 const LARGE_EXPORT = {
   ...FIXTURE,
   journalEntries: ['a', 'b', 'c', 'd', 'e'].map(id =>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { layoutStyles } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -13,10 +14,11 @@ interface Props {
 }
 
 export function FileCard({ fileName, caption, children }: Props): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Card>
       <View style={layoutStyles.row}>
-        <IconTile icon="document-text" accent="blue" />
+        {!isCompact && <IconTile icon="document-text" accent="blue" />}
         <View style={layoutStyles.fill}>
           <AppText variant="bodySemibold">{fileName}</AppText>
           <AppText variant="label" tone="secondary">

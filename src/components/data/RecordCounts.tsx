@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { UserRecords } from '../../domain/userRecords';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { layoutStyles, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -24,6 +25,7 @@ const ROWS = [
 /** The size of each collection that has records. */
 export function RecordCounts({ records }: { records: UserRecords }): ReactNode {
   const { t } = useTranslation('data');
+  const isCompact = useIsCompact();
   const rows = ROWS.filter(({ name }) => records[name].length > 0);
 
   if (rows.length === 0) {
@@ -37,30 +39,37 @@ export function RecordCounts({ records }: { records: UserRecords }): ReactNode {
     );
   }
   return (
-    <Card style={styles.card}>
-      {rows.map(({ name, icon, accent }) => {
-        const label = t(`sections.${name}`);
-        const count = records[name].length;
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={t('preview.countLabel', { label, count })}
-            style={layoutStyles.row}
-          >
-            <Icon name={icon} tone={accent} />
-            <AppText style={layoutStyles.fill}>{label}</AppText>
-            <AppText variant="bodySemibold">
-              {t('preview.count', { count })}
-            </AppText>
-          </View>
-        );
-      })}
-    </Card>
+    <>
+      {' '}
+      <Card style={styles.card}>
+        {rows.map(({ name, icon, accent }) => {
+          const label = t(`sections.${name}`);
+          const count = records[name].length;
+          return (
+            <View
+              key={name}
+              accessible
+              role="group"
+              aria-label={t('preview.countLabel', { label, count })}
+              style={layoutStyles.row}
+            >
+              {!isCompact && <Icon name={icon} tone={accent} />}
+              <AppText style={layoutStyles.fill}>{label}</AppText>
+              <AppText variant="bodySemibold">
+                {t('preview.count', { count })}
+              </AppText>
+            </View>
+          );
+        })}
+      </Card>
+      <AppText variant="label" tone="secondary" style={styles.note}>
+        {t('preview.mergeNote')}
+      </AppText>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: SPACING.screen },
+  note: { paddingHorizontal: SPACING.xs },
 });

@@ -15,10 +15,13 @@ export const data = {
     failed: 'That didn’t finish. Some of your data may still be on this phone.',
   },
   restore: {
-    overline: 'Your data',
-    title: 'Restore from an export',
-    chooseFile: 'Choose a file',
-    chooseAnotherFile: 'Choose another file',
+    overline: 'From an export',
+    title: 'Restore your data',
+    chooseFile: {
+      intro: 'Choose a file',
+      refused: 'Choose another file',
+      preview: 'Change file',
+    },
     pickFailed: 'That file didn’t open. Nothing has changed.',
     confirm: 'Restore',
     failed: 'That didn’t restore. Nothing has changed.',
@@ -45,6 +48,8 @@ export const data = {
     exportedAt: 'Exported {{date}} at {{time}}',
     count: '{{count, number}}',
     countLabel: '{{label}}: {{count, number}}',
+    mergeNote:
+      'These join what is on this phone, and nothing is removed. Entries you deleted after this export will come back.',
     emptyTitle: 'No entries',
     emptyMessage:
       'Nothing had been saved when this export was made. You may have a later one.',
@@ -88,7 +93,7 @@ export const data = {
     invalidValue: {
       title: 'Part of this file can’t be used',
       message:
-        'Footing restores a file whole or not at all. Choose an unedited copy, or correct the part below.',
+        'Footing restores a file whole or not at all. Try another copy, or fix the part below.',
     },
   },
   invalidValue: {

@@ -41,11 +41,7 @@ export function RestoreActions({
       )}
       <ButtonRow>
         <Button
-          label={t(
-            step.name === 'intro'
-              ? 'restore.chooseFile'
-              : 'restore.chooseAnotherFile'
-          )}
+          label={t(`restore.chooseFile.${step.name}`)}
           variant={step.name === 'preview' ? 'secondary' : 'primary'}
           isBusy={chooseFile.isRunning}
           isDisabled={restoreFile.isRunning}

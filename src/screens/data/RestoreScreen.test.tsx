@@ -29,7 +29,7 @@ function chooseFile(app, content, overrides) {
   app.fileTransfer.pickFile.mockResolvedValueOnce(
     buildPickedFile(content, overrides)
   );
-  return pressButton(/^Choose a/);
+  return pressButton(/ file$/);
 }
 
 test('shows what the file holds before writing anything', async () => {
@@ -67,7 +67,7 @@ test('keeps the parsed file out of the store', async () => {
 
 test('keeps the chosen file if the picker is then cancelled', async () => {
   await chooseFile(await openFromSettings(), FIXTURE_TEXT);
-  await pressButton('Choose another file');
+  await pressButton('Change file');
 
   expect(screen.getByLabelText('Journal entries: 3')).toBeVisible();
 });
