@@ -14,7 +14,7 @@ export const WIDGET_COLORS = {
 /** Keeps the text readable on a pale wallpaper when the card is nearly transparent. */
 export const WIDGET_TEXT_SHADOW = {
   textShadowColor: '#000000',
-  textShadowRadius: 3,
+  textShadowRadius: 2,
   textShadowOffset: { width: 0, height: 1 },
 } as const;
 

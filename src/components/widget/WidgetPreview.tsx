@@ -20,6 +20,9 @@ const WALLPAPER_COLORS = [
   WIDGET_COLORS.wallpaperEnd,
 ] as const;
 
+// The widget shrinks its text from about this many characters.
+const LONG_QUOTE_LENGTH = 100;
+
 interface Props {
   quote: Quote;
   opacity: number;
@@ -29,6 +32,8 @@ interface Props {
 export function WidgetPreview({ quote, opacity }: Props): ReactNode {
   const { t } = useTranslation('widget');
   const isCompact = useIsCompact();
+  const hasSmallText = isCompact || quote.text.length > LONG_QUOTE_LENGTH;
+  const labelVariant = hasSmallText ? 'caption' : 'labelSemibold';
   return (
     <View
       accessible
@@ -51,18 +56,18 @@ export function WidgetPreview({ quote, opacity }: Props): ReactNode {
           ]}
         >
           <AppText
-            variant={isCompact ? 'quoteSmall' : 'quoteMedium'}
+            variant={hasSmallText ? 'quoteSmall' : 'quoteMedium'}
             allowFontScaling={false}
             style={styles.text}
           >
             {quote.text}
           </AppText>
           <AppText
-            variant="labelSemibold"
+            variant={labelVariant}
             allowFontScaling={false}
             style={styles.text}
           >
-            <AppText variant="labelSemibold" style={styles.author}>
+            <AppText variant={labelVariant} style={styles.author}>
               {quote.author}
             </AppText>
             {` · ${quote.source}`}

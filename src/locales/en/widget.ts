@@ -32,7 +32,7 @@ export const widget = {
       },
       find: {
         title: '2. Find Footing',
-        android: 'Tap Widgets, then look for Footing in the list.',
+        android: 'Tap Widgets, then look for Footing.',
         ios: 'Tap Edit, then Add Widget, and search for Footing. On iOS 17, tap the plus sign instead.',
       },
       add: {
