@@ -10,7 +10,7 @@ import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { AuthenticationResult, DeviceLock } from './types';
 
@@ -32,6 +32,8 @@ export const deviceLock: DeviceLock = {
       // `isEnrolledAsync` would miss a device that has a passcode and no biometrics.
       const securityLevel = await getEnrolledLevelAsync();
       if (securityLevel === SecurityLevel.NONE) return 'unavailable';
+      // Android drops a prompt that starts in the background, with no callback.
+      if (AppState.currentState === 'background') return 'cancelled';
       const result = await authenticateAsync({ promptMessage });
       if (result.success) return 'succeeded';
       return RESULTS_BY_ERROR[result.error] ?? 'failed';

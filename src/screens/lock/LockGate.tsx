@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PrivateContent } from '../../components/lock/PrivateContent';
+import { layoutStyles } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
+import { LockOverlay } from './LockOverlay';
+import { useLock } from './useLock';
+
+/** Shows the lock above `children`, which stay mounted. */
+export function LockGate({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const { status, unlockApp } = useLock();
+  return (
+    <View style={[layoutStyles.fill, { backgroundColor: colors.background }]}>
+      <PrivateContent
+        isHidden={status !== 'unlocked'}
+        isFocusBlocked={status === 'locked'}
+      >
+        {children}
+      </PrivateContent>
+      {status === 'locked' && (
+        <View style={StyleSheet.absoluteFill}>
+          <LockOverlay onUnlock={unlockApp} />
+        </View>
+      )}
+    </View>
+  );
+}

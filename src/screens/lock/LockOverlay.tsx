@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
+
+import { showToast } from '../../hooks/toast';
+import { useAction } from '../../hooks/useAction';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useServices } from '../../hooks/useServices';
+import { LockHelpScreen } from './LockHelpScreen';
+import { LockScreen } from './LockScreen';
+
+/** Prompts once when it mounts. Every later prompt needs a press on "Unlock". */
+export function LockOverlay({ onUnlock }: { onUnlock: () => void }): ReactNode {
+  const { t } = useTranslation('lock');
+  const { deviceLock } = useServices();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const [hasPromptFailed, setHasPromptFailed] = useState(false);
+
+  const authentication = useAction(async () => {
+    const result = await deviceLock.authenticateUser(t('unlockPrompt'));
+    setHasPromptFailed(result === 'failed');
+    if (result === 'failed') {
+      AccessibilityInfo.announceForAccessibility(t('unlockFailed'));
+    }
+    // With no passcode no prompt can succeed, and the data would be out of reach.
+    if (result === 'unavailable') showToast(t('openedWithoutPasscode'));
+    if (result === 'succeeded' || result === 'unavailable') onUnlock();
+  });
+
+  const showPrompt = useEffectEvent(authentication.run);
+  useEffect(() => {
+    Keyboard.dismiss();
+    void showPrompt();
+  }, []);
+
+  useAndroidBack(() => {
+    if (isHelpOpen) setIsHelpOpen(false);
+    else BackHandler.exitApp();
+  });
+
+  if (isHelpOpen)
+    return <LockHelpScreen onClose={() => setIsHelpOpen(false)} />;
+  return (
+    <LockScreen
+      hasPromptFailed={hasPromptFailed}
+      onUnlock={authentication.run}
+      onOpenHelp={() => setIsHelpOpen(true)}
+    />
+  );
+}
