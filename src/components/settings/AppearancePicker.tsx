@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { APPEARANCES, type Settings } from '../../domain/settings';
-import { useIsCompact } from '../../hooks/useIsCompact';
-import { layoutStyles, RADII, SPACING } from '../../theme/layout';
+import { RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { ThemeThumbnail } from './ThemeThumbnail';
 
@@ -21,12 +19,11 @@ interface Props {
 export function AppearancePicker({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation('settings');
   const { accents } = useTheme();
-  const isCompact = useIsCompact();
   return (
     <View
       role="radiogroup"
       aria-label={t('appearance.title')}
-      style={[styles.group, !isCompact && styles.groupRow]}
+      style={styles.group}
     >
       {APPEARANCES.map(appearance => {
         const label = t(`appearance.${appearance}`);
@@ -40,26 +37,18 @@ export function AppearancePicker({ value, onChange }: Props): ReactNode {
             aria-checked={isSelected}
             isChoice
             onPress={() => onChange(appearance)}
-            style={isCompact ? layoutStyles.row : styles.option}
+            style={styles.option}
           >
-            <View
-              style={[
-                styles.ring,
-                isCompact && styles.compactRing,
-                { borderColor },
-              ]}
-            >
+            <View style={[styles.ring, { borderColor }]}>
               <ThemeThumbnail appearance={appearance} />
             </View>
-            <View style={styles.caption}>
-              <AppText
-                variant={isSelected ? 'labelSemibold' : 'label'}
-                tone={isSelected ? 'blue' : 'secondary'}
-              >
-                {label}
-              </AppText>
-              {isSelected && <Icon name="checkmark" size={16} tone="blue" />}
-            </View>
+            <AppText
+              variant={isSelected ? 'labelSemibold' : 'label'}
+              tone={isSelected ? 'blue' : 'secondary'}
+              isCentered
+            >
+              {label}
+            </AppText>
           </Touchable>
         );
       })}
@@ -69,22 +58,18 @@ export function AppearancePicker({ value, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   group: {
-    gap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    rowGap: SPACING.sm,
     paddingVertical: SPACING.md,
-    marginHorizontal: -2 * RING_WIDTH,
+    marginHorizontal: -SPACING.sm,
   },
-  groupRow: { flexDirection: 'row' },
-  option: { flex: 1, gap: SPACING.xs },
+  // With large text an option grows to fit its label, and the row wraps.
+  option: { minWidth: '32%', gap: SPACING.xs },
   ring: {
     padding: RING_WIDTH,
     borderWidth: RING_WIDTH,
     borderRadius: RADII.field + 2 * RING_WIDTH,
-  },
-  compactRing: { width: 92 },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
   },
 });

@@ -36,6 +36,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.field,
   },
-  // The touch target is taller than its label, and supplies the padding.
-  link: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  // The touch target extends into the padding of the notice.
+  link: {
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -21,13 +21,10 @@ interface Reminder {
 
 export function useReminder(): Reminder {
   const { reminderEnabled, reminderTime } = useSettings();
-  // Not read while disabled, where it would hold the state from before the prompt.
-  const { currentData: permission } = useGetNotificationPermissionQuery(
-    undefined,
-    {
-      skip: !reminderEnabled,
-    }
-  );
+  // Skipped while disabled, or the value from before the prompt would show briefly.
+  const permissionQuery = useGetNotificationPermissionQuery(undefined, {
+    skip: !reminderEnabled,
+  });
   const [requestPermission] = useRequestNotificationPermissionMutation();
   const [updateSettings] = useUpdateSettingsMutation();
 
@@ -37,7 +34,8 @@ export function useReminder(): Reminder {
     await updateSettings(changes).unwrap();
   });
 
-  const enabledStatus = permission === 'denied' ? 'denied' : 'on';
+  const enabledStatus =
+    permissionQuery.currentData === 'denied' ? 'denied' : 'on';
   return {
     status: reminderEnabled ? enabledStatus : 'off',
     time: reminderTime,

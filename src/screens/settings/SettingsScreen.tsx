@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
@@ -20,7 +21,15 @@ export function SettingsScreen({
 }: StackScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation('settings');
   return (
-    <Screen header={<NavigationHeader title={t('title')} />}>
+    <Screen
+      header={
+        <NavigationHeader>
+          <AppText role="heading" variant="title">
+            {t('title')}
+          </AppText>
+        </NavigationHeader>
+      }
+    >
       <ScreenScrollView>
         <ReminderCard variant="settings" />
         <AppearanceSection />
