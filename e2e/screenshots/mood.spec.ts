@@ -1,6 +1,9 @@
 import { captureState } from '../support/captureState';
 import { test } from '../support/test';
 
+// A click that waits for a moving sheet makes Playwright scroll the sheet's container.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function openMoodSection(app, scenario) {
   await app.openApp({ scenario });
   await app.pressTab('Progress');
@@ -12,10 +15,10 @@ test('mood insights', async ({ app, page }) => {
   await app.findControl('slider', /^Mood chart/).click();
   await captureState(page, 'mood-week');
 
-  await app.pressTab('Last 30 days');
+  await app.pressTab(/^30d/);
   await captureState(page, 'mood-month', { isMainScreen: true });
 
-  await app.pressTab('Last 90 days');
+  await app.pressTab(/^90d/);
   await captureState(page, 'mood-quarter');
   await captureState(page, 'mood-history', {
     scrollTarget: app.findText('Check-ins'),
@@ -76,7 +79,12 @@ test('mood check-in', async ({ app, page }) => {
     scrollTarget: app.findText('Check-ins'),
   });
 
-  await app.pressButton('New check-in');
+  await app.pressTab('Home');
+  await captureState(page, 'mood-home-unsaved', {
+    scrollTarget: app.findText('How are you doing?'),
+  });
+
+  await app.pressButton('Finish your unsaved check-in');
   await app.waitForSheet();
   await app.failNextOperation('write');
   await app.pressButton('Save check-in');
@@ -84,5 +92,6 @@ test('mood check-in', async ({ app, page }) => {
 
   await app.pressButton('Try again');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await app.pressTab('Progress');
   await captureState(page, 'mood-too-few');
 });

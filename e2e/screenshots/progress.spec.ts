@@ -38,12 +38,17 @@ test('activity without records', async ({ app, page }) => {
   await captureState(page, 'progress-loading');
 });
 
-test('ten years of activity', async ({ app, page }) => {
+test('activity after a lapse', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.openApp({ now: '2027-02-03T18:40:00Z' });
+  await app.pressTab('Progress');
+  await app.findControl('button', 'Earlier weeks').waitFor();
+  await captureState(page, 'progress-lapsed');
+});
+
+test('assessment history', async ({ app, page }) => {
   await app.openApp({ scenario: 'large' });
   await app.pressTab('Progress');
-  await app.pressButton('Earlier weeks');
-  await captureState(page, 'progress-earlier-weeks');
-
   await app.pressButton(/^See all/);
   await captureState(page, 'progress-assessment-history');
 });

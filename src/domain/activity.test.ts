@@ -14,6 +14,12 @@ test.each([
   expect(summariseStreak(dates, TODAY).currentStreak).toBe(currentStreak);
 });
 
+test('reports the first active date', () => {
+  const dates = ['2026-03-02', '2027-01-08'];
+
+  expect(summariseStreak(dates, TODAY).firstActiveDate).toBe('2026-03-02');
+});
+
 test('takes the longest run as the best streak', () => {
   const dates = ['2026-12-30', '2026-12-31', '2027-01-01', '2027-01-08'];
 

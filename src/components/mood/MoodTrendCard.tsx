@@ -33,7 +33,7 @@ export function MoodTrendCard({
   const rangeOptions = MOOD_RANGES.map(value => ({
     value,
     label: t('range.short', { dayCount: value }),
-    accessibilityLabel: t('range.long', { dayCount: value }),
+    accessibilityLabel: t('range.spoken', { dayCount: value }),
   }));
 
   return (

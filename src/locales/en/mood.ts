@@ -29,7 +29,8 @@ export const mood = {
   },
   tooFewEntries: {
     title: 'See how your mood moves',
-    first: 'A check-in takes two taps. After three, your chart appears here.',
+    first:
+      'Check in three times and your chart appears here. Each one takes a few seconds.',
     remaining_one: 'One more check-in and your chart appears here.',
     remaining_other: '{{count}} more check-ins and your chart appears here.',
   },
@@ -38,7 +39,11 @@ export const mood = {
     message:
       'Your other check-ins are listed below. Add one whenever you like.',
   },
-  range: { short: '{{dayCount}}d', long: 'Last {{dayCount}} days' },
+  range: {
+    short: '{{dayCount}}d',
+    long: 'Last {{dayCount}} days',
+    spoken: '{{dayCount}}d, last {{dayCount}} days',
+  },
   chart: {
     average: 'average of {{count, number}}',
     summary_one:

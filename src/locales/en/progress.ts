@@ -34,7 +34,7 @@ export const progress = {
   sessions: {
     title: 'Sessions',
     total: '{{completedCount}} of {{total}} done',
-    fraction: '{{completedCount}}/{{total}}',
+    fraction: '{{completedCount}} of {{total}}',
     summary: '{{path}}: {{completedCount}} of {{total}} sessions',
     empty: 'None finished yet. Open a path to begin.',
   },
