@@ -69,7 +69,7 @@ export function PathCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: 112 },
+  row: { flexDirection: 'row', flexGrow: 1, minHeight: 112 },
   active: { borderWidth: 2 },
   thumbnail: { width: '29%' },
   banner: { aspectRatio: 3.6 },

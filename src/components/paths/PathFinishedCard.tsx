@@ -24,7 +24,7 @@ export function PathFinishedCard({
       </View>
       <AppText tone="secondary">{t('detail.finishedMessage')}</AppText>
       <Button
-        label={t('retake')}
+        label={t('detail.retake')}
         variant="secondary"
         isSmall
         onPress={onRetake}

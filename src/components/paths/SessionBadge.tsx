@@ -29,8 +29,12 @@ export function SessionBadge({ order, status, accent }: Props): ReactNode {
   const isNext = status === 'next';
   const backgroundColor = isNext ? accents[accent].text : colors.input;
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="bodySemibold" style={isNext && { color: colors.card }}>
+    <View testID="fixed-size-text" style={[styles.badge, { backgroundColor }]}>
+      <AppText
+        variant="bodySemibold"
+        allowFontScaling={false}
+        style={isNext && { color: colors.card }}
+      >
         {order}
       </AppText>
     </View>
@@ -39,8 +43,8 @@ export function SessionBadge({ order, status, accent }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 36,
-    minHeight: 36,
+    width: 36,
+    height: 36,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',

@@ -6,6 +6,7 @@ import type { LocalDate } from '../../domain/localDate';
 import type { Session } from '../../domain/path';
 import type { SessionStatus } from '../../domain/pathProgress';
 import { useDateLabels } from '../../hooks/useDateLabels';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { PATH_ACCENTS } from '../../theme/accents';
 import { layoutStyles, RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
@@ -33,6 +34,7 @@ export function SessionRow({
   const { t } = useTranslation('paths');
   const { accents } = useTheme();
   const { formatCalendarDate } = useDateLabels();
+  const isCompact = useIsCompact();
   const accent = PATH_ACCENTS[pathId];
   const hasLock = status === 'locked' && !isStarted;
 
@@ -64,11 +66,13 @@ export function SessionRow({
           {subtitle}
         </AppText>
       </View>
-      <Icon
-        name={hasLock ? 'lock-open-outline' : 'chevron-forward'}
-        size={18}
-        tone="secondary"
-      />
+      {!isCompact && (
+        <Icon
+          name={hasLock ? 'lock-open-outline' : 'chevron-forward'}
+          size={18}
+          tone="secondary"
+        />
+      )}
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { BreathingTimer } from './BreathingTimer';
@@ -22,7 +22,17 @@ export function BreathingExercise({
   seconds,
   breathing,
 }: Props): ReactNode {
-  const isCompact = useIsCompact();
+  // On a short screen the instructions follow the timer, which must stay in view.
+  const isShortScreen = useIsShortScreen();
+  const instructionsText = (
+    <AppText
+      variant={isShortScreen ? 'label' : 'body'}
+      tone="secondary"
+      isCentered
+    >
+      {instructions}
+    </AppText>
+  );
   return (
     <>
       <View style={styles.heading}>
@@ -31,20 +41,15 @@ export function BreathingExercise({
         </AppText>
         <AppText
           role="heading"
-          variant={isCompact ? 'heading' : 'title'}
+          variant={isShortScreen ? 'heading' : 'title'}
           isCentered
         >
           {title}
         </AppText>
-        <AppText
-          variant={isCompact ? 'label' : 'body'}
-          tone="secondary"
-          isCentered
-        >
-          {instructions}
-        </AppText>
+        {!isShortScreen && instructionsText}
       </View>
       <BreathingTimer seconds={seconds} breathing={breathing} />
+      {isShortScreen && instructionsText}
     </>
   );
 }

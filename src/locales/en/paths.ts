@@ -5,7 +5,6 @@ export const paths = {
   percentage: '{{percentage}}%',
   cardLabel: '{{title}}. {{theme}}. {{percentage}}% complete',
   activeCardLabel: 'Your path. {{label}}',
-  retake: 'Retake the assessment',
   task: {
     beforeNext: 'Before next time',
     ongoing: 'From here on',
@@ -21,6 +20,7 @@ export const paths = {
     continue: 'Continue session {{order}}',
     finishedTitle: 'Path complete',
     finishedMessage: 'Open any session to reread your answers or do it again.',
+    retake: 'Retake the assessment',
     chooseAnother: 'Choose another path',
   },
   row: {
@@ -36,7 +36,6 @@ export const paths = {
     continue: 'Continue',
     finish: 'Finish',
     stepAnnouncement: 'Step {{position}} of {{total}}. {{heading}}',
-    answerTooLong: 'Shorten this answer to carry on. Nothing has been cut.',
   },
   prompt: {
     overline: 'Your turn',
@@ -81,7 +80,7 @@ export const paths = {
     title: {
       sessionCompleted: 'Ground gained',
       sessionRepeated: 'Ground held',
-      pathFinished: 'You reached the top',
+      pathFinished: 'Summit reached',
     },
     pathMessage:
       'That is all seven sessions. They stay here with your answers, for when you need them.',

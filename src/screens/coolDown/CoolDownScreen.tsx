@@ -16,6 +16,7 @@ import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
 import { useBreathing } from '../../components/sessions/useBreathing';
 import { COOL_DOWN_SECONDS } from '../../domain/breathing';
 import type { StackScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/layout';
 
 export function CoolDownScreen({
   navigation,
@@ -74,7 +75,7 @@ export function CoolDownScreen({
         </DoubleTapGuard>
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         {isFinished ? (
           <CoolDownMessage />
         ) : (
@@ -92,5 +93,6 @@ export function CoolDownScreen({
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.md },
   helpButton: { marginLeft: 'auto' },
 });

@@ -34,7 +34,7 @@ export function SessionCompleteScreen(props: Props): ReactNode {
 }
 
 function SessionComplete({ navigation, route }: Props): ReactNode {
-  const { t } = useTranslation(['paths', 'common']);
+  const { t } = useTranslation();
   const session = getSession(route.params.sessionId);
   const path = getPath(session.pathId);
   const query = combineQueries({
@@ -67,14 +67,7 @@ function SessionComplete({ navigation, route }: Props): ReactNode {
       isFullBleed
       footer={
         <DoubleTapGuard actionKey={outcome}>
-          {outcome === 'pathFinished' && (
-            <Button
-              label={t('retake')}
-              variant="secondary"
-              onPress={() => navigation.replace('Assessment')}
-            />
-          )}
-          <Button label={t('common:done')} onPress={navigation.goBack} />
+          <Button label={t('done')} onPress={navigation.goBack} />
         </DoubleTapGuard>
       }
     >

@@ -23,7 +23,7 @@ import {
 
 export function SessionPlayer(props: SessionPlayerOptions): ReactNode {
   const { session, playerState } = props;
-  const { t } = useTranslation(['paths', 'common']);
+  const { t } = useTranslation();
   const player = useSessionPlayer(props);
   // A session has at most one thought record step. Its id outlives a change of step.
   const [thoughtRecordId] = useState(randomUUID);
@@ -34,14 +34,9 @@ export function SessionPlayer(props: SessionPlayerOptions): ReactNode {
 
   const footer = (
     <>
-      {player.isAnswerRejected && (
-        <FieldError message={t('player.answerTooLong')} />
-      )}
+      {player.answerError && <FieldError message={player.answerError} />}
       {player.hasFinishFailed && (
-        <InlineError
-          message={t('common:saveFailed')}
-          onRetry={player.goForward}
-        />
+        <InlineError message={t('saveFailed')} onRetry={player.goForward} />
       )}
       <DoubleTapGuard actionKey={step.id}>
         <PlayerButtons

@@ -13,8 +13,10 @@ import {
   type PlayerState,
   type SessionRun,
 } from '../../domain/sessionRun';
+import { LONG_TEXT_LIMIT } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useLimitError } from '../../hooks/useLimitError';
 import { useSessionRun } from './useSessionRun';
 
 export interface SessionPlayerOptions {
@@ -31,7 +33,8 @@ export interface Player extends SessionRun {
   isLastStep: boolean;
   /** True from resuming a draft until the first change of step. */
   isResumedStep: boolean;
-  isAnswerRejected: boolean;
+  /** Why `goForward` was refused. The field's own message can be many screens away. */
+  answerError: string | undefined;
   hasFinishFailed: boolean;
   breathing: Breathing;
   changeAnswer(answer: string): void;
@@ -51,10 +54,11 @@ export function useSessionPlayer({
 }: SessionPlayerOptions): Player {
   const { t } = useTranslation('paths');
   const playHaptic = useHaptics();
+  const getLimitError = useLimitError();
   const breathing = useBreathing('ready');
   const run = useSessionRun(session, draft);
   const [isResumedStep, setIsResumedStep] = useState(draft !== null);
-  const [isAnswerRejected, setIsAnswerRejected] = useState(false);
+  const [answerError, setAnswerError] = useState<string>();
   const { stepIndex, answers } = run.renderedRun;
   const step = getStep(session, stepIndex);
   const isLastStep = stepIndex === session.steps.length - 1;
@@ -70,7 +74,7 @@ export function useSessionPlayer({
     Keyboard.dismiss();
     breathing.reset();
     setIsResumedStep(false);
-    setIsAnswerRejected(false);
+    setAnswerError(undefined);
     run.setStepIndex(index);
     const nextStep = getStep(session, index);
     AccessibilityInfo.announceForAccessibility(
@@ -82,12 +86,18 @@ export function useSessionPlayer({
     );
   }
 
+  function rejectAnswer(index: number): void {
+    const answer = run.getLatestRun().answers[getStep(session, index).id];
+    const message = getLimitError(answer ?? '', LONG_TEXT_LIMIT);
+    goToStep(index);
+    setAnswerError(message);
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }
+
   function goForward(): void {
     const invalidStepIndex = findInvalidStepIndex(session, run.getLatestRun());
     if (invalidStepIndex !== null) {
-      goToStep(invalidStepIndex);
-      setIsAnswerRejected(true);
-      AccessibilityInfo.announceForAccessibility(t('player.answerTooLong'));
+      rejectAnswer(invalidStepIndex);
     } else if (isLastStep) {
       void finish.run();
     } else {
@@ -101,12 +111,12 @@ export function useSessionPlayer({
     step,
     isLastStep,
     isResumedStep,
-    isAnswerRejected,
+    answerError,
     hasFinishFailed: finish.hasFailed && isLastStep,
     breathing,
     changeAnswer(answer) {
       run.setAnswer(step.id, answer);
-      if (isAnswerRejected) setIsAnswerRejected(false);
+      if (answerError) setAnswerError(undefined);
     },
     goBack: () => goToStep(stepIndex - 1),
     goForward,
