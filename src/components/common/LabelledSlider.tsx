@@ -16,8 +16,6 @@ interface Props {
   minimum?: number;
   accent?: AccentName;
   onChange: (value: number) => void;
-  /** A control at the end of the label's row. */
-  trailing?: ReactNode;
 }
 
 const MAXIMUM = 100;
@@ -31,17 +29,15 @@ export function LabelledSlider({
   minimum = 0,
   accent = 'blue',
   onChange,
-  trailing,
 }: Props): ReactNode {
   const { colors, accents } = useTheme();
   return (
     <View>
-      <View style={layoutStyles.spacedRow}>
-        <AppText variant="label" style={styles.label}>
+      <View style={layoutStyles.row}>
+        <AppText variant="label" style={layoutStyles.fill}>
           {label}
         </AppText>
         <AppText variant="labelSemibold">{valueText}</AppText>
-        {trailing}
       </View>
       <Slider
         accessibilityLabel={accessibilityLabel}
@@ -68,6 +64,5 @@ export function LabelledSlider({
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1 },
   slider: { height: SIZES.touchTarget, minHeight: SIZES.touchTarget },
 });

@@ -8,7 +8,8 @@ import {
   replaceEmotion,
 } from '../../domain/thoughtRecordEmotions';
 import { SPACING } from '../../theme/layout';
-import { Chip } from '../common/Chip';
+import { useTheme } from '../../theme/useTheme';
+import { Chip, ChipGroup } from '../common/Chip';
 import { FieldLabel } from '../common/FieldLabel';
 import { LabelledSlider } from '../common/LabelledSlider';
 
@@ -20,6 +21,7 @@ interface Props {
 /** Sets the `after` of each emotion. While it is unset, its slider rests at `before`. */
 export function ReratingField({ emotions, onChange }: Props): ReactNode {
   const { t } = useTranslation('thoughts');
+  const { colors } = useTheme();
 
   function rerateEmotion(emotion: Emotion, after: number | null): void {
     onChange(replaceEmotion(emotions, { ...emotion, after }));
@@ -29,27 +31,28 @@ export function ReratingField({ emotions, onChange }: Props): ReactNode {
     const { name, before, after } = emotion;
     const isUnchanged = after === before;
     return (
-      <LabelledSlider
-        key={name}
-        label={name}
-        accessibilityLabel={t('intensity.after', { name })}
-        value={after ?? before}
-        valueText={
-          after === null
-            ? t('intensity.was', { before })
-            : t('intensity.change', { before, after })
-        }
-        accent={after === null ? 'neutral' : 'blue'}
-        onChange={value => rerateEmotion(emotion, clampIntensity(value))}
-        trailing={
+      <View key={name} style={[styles.emotion, { borderColor: colors.border }]}>
+        <LabelledSlider
+          label={name}
+          accessibilityLabel={t('intensity.after', { name })}
+          value={after ?? before}
+          valueText={
+            after === null
+              ? t('intensity.was', { before })
+              : t('intensity.change', { before, after })
+          }
+          accent={after === null ? 'neutral' : 'blue'}
+          onChange={value => rerateEmotion(emotion, clampIntensity(value))}
+        />
+        <ChipGroup>
           <Chip
             label={t('intensity.unchanged')}
             accessibilityLabel={t('intensity.unchangedLabel', { name })}
             isSelected={isUnchanged}
             onPress={() => rerateEmotion(emotion, isUnchanged ? null : before)}
           />
-        }
-      />
+        </ChipGroup>
+      </View>
     );
   }
 
@@ -63,5 +66,6 @@ export function ReratingField({ emotions, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
+  field: { gap: SPACING.md },
+  emotion: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });
