@@ -70,6 +70,6 @@ export function RecordCounts({ records }: { records: UserRecords }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, padding: SPACING.screen },
+  card: { gap: SPACING.lg },
   note: { paddingHorizontal: SPACING.xs },
 });
