@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const SECTION_TITLES = {
   examples: 'In real life',
@@ -38,18 +38,36 @@ test('distortion page', async ({ app, page }) => {
       scrollTarget: app.findText(title),
     });
   }
+});
 
-  await app.pressButton('Back');
-  await app.pressButton(/^Jumping to conclusions/);
+test('balanced thoughts', async ({ app, page }) => {
+  await openLibrary(app, 'sample');
+  await app.pressButton(/^Magnification/);
+  await captureState(page, 'distortion-look-alike', {
+    scrollTarget: app.findControl('button', /^Often confused with/),
+  });
+
   await app.pressButton('See all your balanced thoughts');
   await captureState(page, 'distortion-balanced-thoughts');
+
+  const cards = app.findControl('button', /Your balanced thought ·/);
+  for (let cardCount = await cards.count(); cardCount > 0; cardCount -= 1) {
+    await expect(cards).toHaveCount(cardCount);
+    await cards.first().click();
+    await app.pressButton('Delete record');
+    await app.waitForSheet();
+    await app.pressButton('Delete');
+  }
+  await app.findText('None here yet').waitFor();
+  await app.findText('Record deleted').waitFor({ state: 'hidden' });
+  await captureState(page, 'distortion-balanced-thoughts-empty');
 });
 
 test('distortion pages without their records', async ({ app, page }) => {
   const scrollTarget = app.findText('In your own thinking');
   await app.openApp({ scenario: 'empty' });
   await app.pressTab('Thoughts');
-  await page.getByLabel('Loading').waitFor({ state: 'hidden' });
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
   await app.failNextOperation('read');
   await app.pressTab('Distortions');
   await captureState(page, 'distortions-library-failed');

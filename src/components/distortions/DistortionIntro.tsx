@@ -12,6 +12,9 @@ import { Card } from '../common/Card';
 import { DistortionName } from './DistortionName';
 import { MarkedThought } from './MarkedThought';
 
+// Too wide for the compact layout at the size of a title.
+const LONG_WORD = /\S{12,}/;
+
 export function DistortionIntro({
   distortion,
 }: {
@@ -33,9 +36,14 @@ export function DistortionIntro({
           <DistortionName
             role="heading"
             name={distortion.name}
-            variant={isCompact ? 'heading' : 'title'}
+            variant={
+              isCompact && LONG_WORD.test(distortion.name) ? 'heading' : 'title'
+            }
           />
-          <AppText variant="quote" tone="secondary">
+          <AppText
+            variant={isCompact ? 'quoteSmall' : 'quote'}
+            tone="secondary"
+          >
             {distortion.summary}
           </AppText>
         </View>

@@ -11,7 +11,7 @@ interface Props {
   thought: string;
   /** Highlights the marked words. With `null` they look like the rest. */
   accent: AccentName | null;
-  variant?: 'quote' | 'quoteLarge';
+  variant?: 'quote' | 'quoteMedium' | 'quoteLarge';
 }
 
 export function MarkedThought({

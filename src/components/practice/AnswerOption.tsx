@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDistortion } from '../../content/distortions';
 import type { PracticeAnswerId } from '../../domain/practiceAttempt';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { layoutStyles, RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { DistortionGlyph } from '../art/DistortionGlyph';
@@ -36,6 +37,7 @@ export function AnswerOption({
   const { t } = useTranslation('practice');
   const { colors, accents } = useTheme();
   const isCompact = useIsCompact();
+  const isShortScreen = useIsShortScreen();
 
   function getVerdict(): keyof typeof VERDICTS | null {
     if (answerId === undefined) return null;
@@ -69,6 +71,7 @@ export function AnswerOption({
       style={[
         styles.option,
         isCompact && styles.wrapping,
+        isShortScreen && styles.short,
         { backgroundColor: colors.card, borderColor },
       ]}
     >
@@ -93,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
     borderWidth: 2,
   },
+  short: { paddingVertical: SPACING.xs + 2 },
   wrapping: { flexWrap: 'wrap' },
   glyph: {
     width: GLYPH_SIZE,

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { PracticeAnswerId } from '../../domain/practiceAttempt';
 import type { PracticeQuestion } from '../../domain/practiceRound';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { DISTORTION_ACCENTS } from '../../theme/accents';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -27,6 +28,7 @@ export function QuestionView({
 }: Props): ReactNode {
   const { t } = useTranslation('practice');
   const isMotionReduced = useReducedMotion();
+  const isShortScreen = useIsShortScreen();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { situation, thought, optionIds, correctAnswerId } = question;
 
@@ -45,12 +47,12 @@ export function QuestionView({
 
   return (
     <ScreenScrollView ref={scrollRef}>
-      <View style={styles.prompt}>
+      <View style={[styles.prompt, !isShortScreen && styles.padded]}>
         <AppText tone="secondary">{situation}</AppText>
         <MarkedThought
           thought={thought}
           accent={markAccent}
-          variant="quoteLarge"
+          variant={isShortScreen ? 'quoteMedium' : 'quoteLarge'}
         />
       </View>
       <View role="radiogroup" aria-label={t('question')} style={styles.options}>
@@ -78,6 +80,7 @@ export function QuestionView({
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  prompt: { gap: SPACING.sm },
+  padded: { paddingVertical: SPACING.sm },
   options: { gap: SPACING.sm },
 });

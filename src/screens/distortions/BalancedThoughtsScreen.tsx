@@ -2,12 +2,12 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DistortionGlyph } from '../../components/art/DistortionGlyph';
-import { Chip, ChipGroup } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { BalancedThoughtCard } from '../../components/distortions/BalancedThoughtCard';
+import { DistortionName } from '../../components/distortions/DistortionName';
 import { getDistortion } from '../../content/distortions';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useListBalancedThoughtsInfiniteQuery } from '../../store/distortionsApi';
@@ -39,9 +39,11 @@ export function BalancedThoughtsScreen({
           <BalancedThoughtCard thought={thought} onOpen={openRecord} />
         )}
         header={
-          <ChipGroup>
-            <Chip label={getDistortion(distortionId).name} accent={accent} />
-          </ChipGroup>
+          <DistortionName
+            name={getDistortion(distortionId).name}
+            variant="bodySemibold"
+            tone={accent}
+          />
         }
         emptyState={
           <EmptyState

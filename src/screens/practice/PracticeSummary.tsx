@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
+import { ButtonRow } from '../../components/common/ButtonRow';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { MissCard } from '../../components/practice/MissCard';
 import { RoundResult } from '../../components/practice/RoundResult';
+import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
 import { PRACTICE_ITEMS } from '../../content/practiceCatalogue';
 import type { RoundSummary } from '../../domain/practiceSummary';
-import { DURATIONS } from '../../theme/layout';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { PracticeRecord } from './PracticeRecord';
 
 interface Props {
@@ -27,14 +28,7 @@ export function PracticeSummary({
 }: Props): ReactNode {
   const { t } = useTranslation(['practice', 'common']);
   const navigation = useNavigation();
-  const [canClose, setCanClose] = useState(false);
-
-  // "Done" takes the position of the button that opened the summary, so a double
-  // tap on that button would close the summary unread.
-  useEffect(() => {
-    const timeout = setTimeout(() => setCanClose(true), DURATIONS.long);
-    return () => clearTimeout(timeout);
-  }, []);
+  const ButtonLayout = useIsShortScreen() ? ButtonRow : Fragment;
 
   return (
     <Screen
@@ -42,14 +36,16 @@ export function PracticeSummary({
       footer={
         <>
           {saveError}
-          <Button label={t('summary.restart')} onPress={onRestart} />
-          <View style={!canClose && styles.inert}>
-            <Button
-              label={t('common:done')}
-              variant="secondary"
-              onPress={navigation.goBack}
-            />
-          </View>
+          <DoubleTapGuard actionKey="summary">
+            <ButtonLayout>
+              <Button label={t('summary.restart')} onPress={onRestart} />
+              <Button
+                label={t('common:done')}
+                variant="secondary"
+                onPress={navigation.goBack}
+              />
+            </ButtonLayout>
+          </DoubleTapGuard>
         </>
       }
     >
@@ -69,7 +65,3 @@ export function PracticeSummary({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
-});
