@@ -6,7 +6,7 @@ import type { WidgetState } from '../domain/widgetConfig';
 import { api } from './api';
 import { createQueryFn, createReadFn } from './queryFn';
 
-export const widgetApi = api.injectEndpoints({
+const widgetApi = api.injectEndpoints({
   endpoints: build => ({
     getWidgetState: build.query<WidgetState, void>({
       queryFn: createReadFn(getWidgetState),
