@@ -12,6 +12,8 @@ interface Props {
   aspectRatio?: number;
   /** Draws the trail. */
   completionFlags?: readonly boolean[];
+  /** Shown above the landscape. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
@@ -20,20 +22,22 @@ export function LandscapeCard({
   pathId,
   aspectRatio = 2,
   completionFlags,
+  header,
   children,
 }: Props): ReactNode {
   return (
     <Card isFullBleed>
+      {header && <View style={styles.text}>{header}</View>}
       <Landscape pathId={pathId} style={{ aspectRatio }}>
         {completionFlags && (
           <Trail pathId={pathId} completionFlags={completionFlags} />
         )}
       </Landscape>
-      <View style={styles.body}>{children}</View>
+      <View style={styles.text}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { padding: SPACING.lg, gap: SPACING.xs },
+  text: { padding: SPACING.lg, gap: SPACING.xs },
 });

@@ -21,13 +21,20 @@ export function RecommendationCard({
   const { title, description } = getPath(pathId);
   const [firstTiedPathId] = tiedPathIds;
   return (
-    <LandscapeCard pathId={pathId} aspectRatio={2.7}>
-      <AppText variant="overline" tone={PATH_ACCENTS[pathId]}>
-        {t('overline')}
-      </AppText>
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
+    <LandscapeCard
+      pathId={pathId}
+      aspectRatio={2.7}
+      header={
+        <>
+          <AppText variant="overline" tone={PATH_ACCENTS[pathId]}>
+            {t('overline')}
+          </AppText>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        </>
+      }
+    >
       <AppText>{t('reason', { name: lowestFacet.name })}</AppText>
       {firstTiedPathId && (
         <AppText>

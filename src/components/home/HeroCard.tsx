@@ -24,8 +24,8 @@ interface Props {
   children: ReactNode;
 }
 
-// Centred on the trail, so that cropping to a low view keeps every marker.
-const TRAIL_VIEW_BOX = '0 4 360 196';
+// Centred on the trail, so that cropping to a low view keeps its markers and flag.
+const TRAIL_VIEW_BOX = '0 0 360 194';
 
 /** A landscape above `children`. It takes the height that the rest of Home leaves free. */
 export function HeroCard({
@@ -79,12 +79,12 @@ export function HeroCard({
 const styles = StyleSheet.create({
   card: { maxHeight: 480 },
   growing: { flexGrow: 1 },
-  minimumHeight: { aspectRatio: 2.6 },
+  minimumHeight: { aspectRatio: 2.35 },
   fullHeight: { aspectRatio: 1.8 },
   badge: { zIndex: 1, alignSelf: 'flex-start', margin: SPACING.md },
   overSky: { position: 'absolute' },
   // With large text the badge is as wide as the card, and would cover the summit.
-  aboveSky: { minHeight: SIZES.touchTarget, marginBottom: -SPACING.xl },
+  aboveSky: { minHeight: SIZES.touchTarget, marginBottom: -SPACING.md },
   body: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

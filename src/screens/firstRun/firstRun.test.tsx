@@ -55,6 +55,7 @@ describe('onboarding', () => {
   test('shows again after a restart until it is finished', async () => {
     const app = await openOnboarding();
     await app.restartApp();
+    await waitUntilIdle();
     await pressButton('Skip');
     await app.restartApp();
 
