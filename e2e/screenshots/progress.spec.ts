@@ -11,8 +11,14 @@ test('activity', async ({ app, page }) => {
     .findControl('slider', /^Streak calendar/)
     .click({ position: { x: 245, y: 30 } });
   await captureState(page, 'progress-selected-day');
+  await captureState(page, 'progress-sessions', {
+    scrollTarget: app.findText('Sessions'),
+  });
   await captureState(page, 'progress-thought-records', {
     scrollTarget: app.findText('Thought records'),
+  });
+  await captureState(page, 'progress-distortions', {
+    scrollTarget: app.findText('Most frequent distortions'),
   });
   await captureState(page, 'progress-assessments', {
     scrollTarget: app.findText('Assessments'),
@@ -21,20 +27,20 @@ test('activity', async ({ app, page }) => {
 
 test('activity without records', async ({ app, page }) => {
   await app.openApp({ scenario: 'empty' });
-  await app.findText('How are you doing?').waitFor();
-  await app.failNextOperation('read');
   await app.pressTab('Progress');
-  await app.findText('That didn’t load').waitFor();
-  await captureState(page, 'progress-failed');
-
-  await app.pressButton('Try again');
+  await app.findText('best streak').waitFor();
   await captureState(page, 'progress-empty');
   await captureState(page, 'progress-empty-cards', {
     scrollTarget: app.findText('Thought records'),
   });
 
-  await app.suspendReads();
+  await app.failNextOperation('read');
   await app.pressTab('Mood');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'progress-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
   await captureState(page, 'progress-loading');
 });
 

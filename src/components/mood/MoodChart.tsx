@@ -43,9 +43,10 @@ export function MoodChart({ layout, summary }: Props): ReactNode {
   const [width, handleLayout] = useLayoutWidth();
   // The selection is a position, so it lapses when the range or the entries move its point.
   const [selectedPosition, setSelectedPosition] = useState<number>();
+  const plotWidth = Math.max(width - 2 * PLOT_INSET, 1);
   const points = layout.points.map(point => ({
     ...point,
-    x: PLOT_INSET + point.position * (width - 2 * PLOT_INSET),
+    x: PLOT_INSET + point.position * plotWidth,
     y: getMoodY(point.value),
   }));
   const selectedIndex = points.findIndex(

@@ -12,12 +12,14 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { useMoodName } from './useMoodName';
 
+// Five names must share one line of a 320-point screen.
+const MAX_NAME_SCALE = 1.35;
+
 interface Props {
   selectedMood: Mood | null;
   onSelect: (mood: Mood) => void;
 }
 
-/** The five faces. Where five names do not fit, only the selected one is shown. */
 export function MoodPicker({ selectedMood, onSelect }: Props): ReactNode {
   const { t } = useTranslation('mood');
   const getMoodName = useMoodName();
@@ -42,43 +44,30 @@ export function MoodPicker({ selectedMood, onSelect }: Props): ReactNode {
         <View style={[styles.ring, { borderColor }]}>
           <MoodFace mood={mood} size={isCompact ? 46 : 56} />
         </View>
-        {!isCompact && (
-          <AppText
-            variant={isSelected ? 'labelSemibold' : 'label'}
-            tone={isSelected ? 'primary' : 'secondary'}
-          >
-            {getMoodName(mood)}
-          </AppText>
-        )}
+        <AppText
+          testID="fixed-size-text"
+          variant={isSelected ? 'labelSemibold' : 'label'}
+          tone={isSelected ? 'primary' : 'secondary'}
+          maxFontSizeMultiplier={MAX_NAME_SCALE}
+        >
+          {getMoodName(mood)}
+        </AppText>
       </Touchable>
     );
   }
 
   return (
-    <View style={styles.picker}>
-      <View
-        role="radiogroup"
-        aria-label={t('editor.moodLabel')}
-        style={styles.options}
-      >
-        {MOODS.map(renderOption)}
-      </View>
-      {isCompact && selectedMood !== null && (
-        <AppText
-          aria-hidden
-          variant="labelSemibold"
-          tone={MOOD_ACCENTS[selectedMood]}
-          isCentered
-        >
-          {getMoodName(selectedMood)}
-        </AppText>
-      )}
+    <View
+      role="radiogroup"
+      aria-label={t('editor.moodLabel')}
+      style={styles.options}
+    >
+      {MOODS.map(renderOption)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: SPACING.xs },
   options: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { layOutMoodChart } from '../../domain/moodChart';
 import {
@@ -8,6 +9,7 @@ import {
   type MoodInsights,
   type MoodRangeLength,
 } from '../../domain/moodInsights';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -27,6 +29,7 @@ export function MoodTrendCard({
   onCheckIn,
 }: Props): ReactNode {
   const { t } = useTranslation('mood');
+  const isCompact = useIsCompact();
   const { dayCount } = range;
   const { mean, entryCount } = averageMoods(days);
   const layout = layOutMoodChart(days, range);
@@ -47,11 +50,13 @@ export function MoodTrendCard({
             label={t('chart.average', { count: entryCount })}
           />
         )}
-        <SegmentedControl
-          options={rangeOptions}
-          value={dayCount}
-          onChange={onChangeRange}
-        />
+        <View style={isCompact && styles.wideControl}>
+          <SegmentedControl
+            options={rangeOptions}
+            value={dayCount}
+            onChange={onChangeRange}
+          />
+        </View>
       </StatisticRow>
       {mean === null ? (
         <EmptyState
@@ -74,3 +79,7 @@ export function MoodTrendCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  wideControl: { width: '100%' },
+});

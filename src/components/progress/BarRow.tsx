@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
 interface Props {
-  label: string;
+  label: string | ReactElement;
   valueText: string;
   accessibilityLabel: string;
   /** Puts the bar below the label, as a compact screen always does. */
@@ -36,12 +36,13 @@ export function BarRow({
       {!isCompact && leading}
       <View style={styles.body}>
         <View style={layoutStyles.row}>
-          <AppText
-            variant="label"
-            style={isInline ? styles.inlineLabel : layoutStyles.fill}
-          >
-            {label}
-          </AppText>
+          <View style={isInline ? styles.inlineLabel : layoutStyles.fill}>
+            {typeof label === 'string' ? (
+              <AppText variant="label">{label}</AppText>
+            ) : (
+              label
+            )}
+          </View>
           {isInline && children}
           <AppText variant="labelSemibold" style={styles.value}>
             {valueText}

@@ -5,6 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 // A drag that starts vertically scrolls the screen instead.
 const DRAG_THRESHOLD = 8;
 
+const HOLD_DURATION_MS = 300;
+
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
@@ -12,7 +14,7 @@ interface Props {
   summary: string;
   /** The spoken description of the selected value. */
   valueText: string;
-  /** Called for a tap, and throughout a horizontal drag. */
+  /** Called for a tap or a hold, and throughout a horizontal drag. */
   onTouch: (x: number, y: number) => void;
   /** Called when a screen reader moves to the next or the previous value. */
   onStep: (step: 1 | -1) => void;
@@ -32,6 +34,10 @@ export function ChartSurface({
     .runOnJS(true)
     .maxDistance(DRAG_THRESHOLD)
     .onStart(({ x, y }) => onTouch(x, y));
+  const hold = Gesture.LongPress()
+    .runOnJS(true)
+    .minDuration(HOLD_DURATION_MS)
+    .onStart(({ x, y }) => onTouch(x, y));
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -39,7 +45,7 @@ export function ChartSurface({
     .onUpdate(({ x, y }) => onTouch(x, y));
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(tap, hold, drag)}>
       <View
         accessible
         // role="slider" does not set the adjustable trait on iOS.

@@ -8,7 +8,7 @@ import {
   shiftLocalDate,
   type LocalDate,
 } from '../../domain/localDate';
-import { layoutStyles, SPACING } from '../../theme/layout';
+import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
@@ -39,12 +39,7 @@ export function HeatMapPager({
         isDisabled={page.startDate === bounds.startDate}
         onPress={() => onSelectDate(shiftLocalDate(page.startDate, -1))}
       />
-      <AppText
-        variant="label"
-        tone="secondary"
-        isCentered
-        style={layoutStyles.fill}
-      >
+      <AppText variant="label" tone="secondary" isCentered style={styles.label}>
         {label}
       </AppText>
       <IconButton
@@ -67,4 +62,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.md,
     marginVertical: -SPACING.sm,
   },
+  label: { flex: 1, paddingVertical: SPACING.sm },
 });

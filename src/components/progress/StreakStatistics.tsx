@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RECENT_DAY_COUNT, type StreakSummary } from '../../domain/activity';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { Icon } from '../common/Icon';
 import { Statistic, StatisticRow } from './Statistic';
 
@@ -11,6 +12,7 @@ export function StreakStatistics({
   streak: StreakSummary;
 }): ReactNode {
   const { t } = useTranslation('progress');
+  const isCompact = useIsCompact();
   const flameTone = streak.currentStreak > 0 ? 'orange' : 'secondary';
   return (
     <StatisticRow>
@@ -22,7 +24,9 @@ export function StreakStatistics({
       <Statistic value={streak.bestStreak} label={t('streak.best')} />
       <Statistic
         value={streak.recentActiveDayCount}
-        label={t('streak.recent', { dayCount: RECENT_DAY_COUNT })}
+        label={t(isCompact ? 'streak.recentShort' : 'streak.recent', {
+          dayCount: RECENT_DAY_COUNT,
+        })}
       />
     </StatisticRow>
   );

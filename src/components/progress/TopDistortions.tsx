@@ -11,6 +11,7 @@ import { useTheme } from '../../theme/useTheme';
 import { DistortionGlyph } from '../art/DistortionGlyph';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
+import { DistortionName } from '../distortions/DistortionName';
 import { BarRow } from './BarRow';
 
 interface Props {
@@ -35,7 +36,7 @@ export function TopDistortions({ counts, onOpen }: Props): ReactNode {
         return (
           <BarRow
             key={distortionId}
-            label={name}
+            label={<DistortionName name={name} variant="label" />}
             valueText={t('number', { value: count })}
             accessibilityLabel={t('thoughts.distortionCount', { name, count })}
             isStacked

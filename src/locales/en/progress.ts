@@ -9,6 +9,7 @@ export const progress = {
     current: 'day streak',
     best: 'best streak',
     recent: 'of last {{dayCount}} days',
+    recentShort: 'of last {{dayCount}}',
   },
   calendar: {
     summary_one: 'Streak calendar, {{range}}. 1 active day.',

@@ -73,5 +73,9 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 2, paddingBottom: 14 },
   title: { flexShrink: 1, paddingVertical: SPACING.sm },
   faces: { flexDirection: 'row', justifyContent: 'space-between' },
-  resume: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
+  resume: {
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 });

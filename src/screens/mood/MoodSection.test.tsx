@@ -73,6 +73,17 @@ describe('insights', () => {
   });
 });
 
+test('saves a check-in in at most 20 statements, including refetches', async () => {
+  const { database } = await openMoodSection();
+  await pressButton('New check-in');
+  await pressRadio('Good');
+  const initialCount = database.statements.length;
+  await pressButton('Save check-in');
+  await waitUntilIdle();
+
+  expect(database.statements.length - initialCount).toBeLessThanOrEqual(20);
+});
+
 describe('history', () => {
   test('updates the chart when a check-in is edited', async () => {
     await openMoodSection();
