@@ -3,6 +3,12 @@ import { captureState } from '../support/captureState';
 import { advanceSteps, openSession } from '../support/sessions';
 import { test } from '../support/test';
 
+/** The trail's animation starts after a delay, during which the DOM is stable. */
+function waitForTrailAnimation(page) {
+  const fadedRipple = page.locator('circle[fill-opacity="0"]');
+  return fadedRipple.waitFor({ state: 'attached' });
+}
+
 test('text, prompts and the closing screen', async ({ app, page }) => {
   await app.openApp({ scenario: 'sample' });
   await openSession(app, 'Anger', 3);
@@ -41,6 +47,7 @@ test('text, prompts and the closing screen', async ({ app, page }) => {
   await captureState(page, 'session-finish-failed');
 
   await app.pressButton('Try again');
+  await waitForTrailAnimation(page);
   await captureState(page, 'session-complete', { isMainScreen: true });
 });
 
@@ -92,5 +99,6 @@ test('the end of a path', async ({ app, page }) => {
     await app.pressButton('Finish');
     if (order < 7) await app.pressButton('Done');
   }
+  await waitForTrailAnimation(page);
   await captureState(page, 'session-complete-path');
 });

@@ -2,7 +2,7 @@ import type { PromptStep, Session } from './path';
 import type { AnswersBySessionId, SessionAnswers } from './sessionRecords';
 import { trimText } from './text';
 
-export interface AnsweredPrompt {
+interface AnsweredPrompt {
   stepId: string;
   question: string;
   answer: string;
