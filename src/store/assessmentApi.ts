@@ -30,7 +30,7 @@ const RESULT_AND_DRAFT_TAGS = [
   getDraftTag('assessment'),
 ] as const;
 
-export const assessmentApi = api.injectEndpoints({
+const assessmentApi = api.injectEndpoints({
   endpoints: build => ({
     listAssessmentResults: build.query<AssessmentResult[], void>({
       queryFn: createReadFn(listAssessmentResults),

@@ -3,7 +3,7 @@ import type { Flags } from '../services/types';
 import { api } from './api';
 import { createQueryFn } from './queryFn';
 
-export const startupApi = api.injectEndpoints({
+const startupApi = api.injectEndpoints({
   endpoints: build => ({
     getFlags: build.query<Flags, void>({
       queryFn: createQueryFn(({ flagStore }) => flagStore.getFlags()),
