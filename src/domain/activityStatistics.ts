@@ -13,7 +13,7 @@ export interface ThoughtRecordStatistics {
   meanIntensityChange: number | null;
 }
 
-export interface RankedDistortion {
+interface RankedDistortion {
   distortionId: DistortionId;
   count: number;
 }

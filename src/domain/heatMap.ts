@@ -15,7 +15,7 @@ export interface DateRange {
 }
 
 /** A grid with one column a week. Its last page ends with the week of `today`. */
-export interface HeatMapGrid {
+interface HeatMapGrid {
   today: LocalDate;
   firstWeekday: Weekday;
   weekCount: number;

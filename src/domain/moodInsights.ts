@@ -36,7 +36,7 @@ export interface MoodInsights {
   tagCounts: TagCount[];
 }
 
-export interface MoodAverage {
+interface MoodAverage {
   /** Rounded to one decimal. `null` without entries. */
   mean: number | null;
   entryCount: number;

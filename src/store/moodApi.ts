@@ -35,7 +35,7 @@ export interface MoodEditorState extends EditorState<MoodEntry, MoodForm> {
 
 const WRITE_TAGS = ['Mood', 'Activity', getDraftTag('mood')] as const;
 
-export const moodApi = api.injectEndpoints({
+const moodApi = api.injectEndpoints({
   endpoints: build => ({
     getMoodInsights: build.query<MoodInsights, MoodRange>({
       queryFn: createReadFn(getMoodInsights),

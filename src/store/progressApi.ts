@@ -6,7 +6,7 @@ import type { DateRange } from '../domain/heatMap';
 import { api } from './api';
 import { createReadFn } from './queryFn';
 
-export const progressApi = api.injectEndpoints({
+const progressApi = api.injectEndpoints({
   endpoints: build => ({
     countActivityByDate: build.query<ActivityCountsByDate, DateRange>({
       queryFn: createReadFn(countActivityByDate),

@@ -1,7 +1,7 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -13,7 +13,6 @@ import { AdjustSheetCountContext } from './sheetContexts';
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet(props: SheetProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const adjustSheetCount = use(AdjustSheetCountContext);
   const modalRef = useRef<BottomSheetModal>(null);
@@ -50,9 +49,7 @@ export function Sheet(props: SheetProps): ReactNode {
       accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
-      topInset={top}
-      // Leaves a gap below topInset: after a window resize the library ignores a position of 0.
-      maxDynamicContentSize={height - top - SPACING.sm}
+      topInset={top + SPACING.sm}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -28,9 +28,8 @@ export const mood = {
     deleted: 'Check-in deleted',
   },
   tooFewEntries: {
-    title: 'See how your mood moves',
-    first:
-      'Check in three times and your chart appears here. Each one takes a few seconds.',
+    title: 'Your mood over time',
+    first: 'Check in three times and your chart appears here.',
     remaining_one: 'One more check-in and your chart appears here.',
     remaining_other: '{{count}} more check-ins and your chart appears here.',
   },

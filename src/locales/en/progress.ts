@@ -64,7 +64,7 @@ export const progress = {
     retake: 'Retake',
     showAll: 'See all {{count, number}}',
     empty:
-      'Rate 24 statements now and again in a month or two, and you can compare the results here.',
+      'Rate 24 statements to see where you stand. Retake it later to see what has moved.',
     take: 'Take assessment',
   },
 } as const;
