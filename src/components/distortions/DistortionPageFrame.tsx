@@ -42,13 +42,15 @@ export function DistortionPageFrame({
       header={
         <NavigationHeader>
           <Animated.View
+            testID="fixed-size-text"
             aria-hidden={!isTitleVisible}
             style={[layoutStyles.fill, opacityStyle]}
           >
             <AppText
-              variant={isCompact ? 'tileHeading' : 'heading'}
+              variant={isCompact ? 'tileHeading' : 'subheading'}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              // It repeats the page's title, which scales, and must fit one line.
+              allowFontScaling={false}
             >
               {title}
             </AppText>

@@ -5,7 +5,7 @@ export const practice = {
     action: 'Practise',
   },
   question: 'Which fits this thought best?',
-  instruction: 'Choose the closest fit. Some thoughts are fair.',
+  instruction: 'Choose the closest fit.',
   undistorted: 'It’s a fair thought',
   option: {
     correct: '{{label}}, the right answer',

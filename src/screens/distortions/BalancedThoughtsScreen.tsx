@@ -19,7 +19,6 @@ export function BalancedThoughtsScreen({
 }: StackScreenProps<'BalancedThoughts'>): ReactNode {
   const { t } = useTranslation('distortions');
   const { distortionId } = route.params;
-  const accent = DISTORTION_ACCENTS[distortionId];
   const query = useListBalancedThoughtsInfiniteQuery(distortionId);
 
   const openRecord = useCallback(
@@ -30,7 +29,7 @@ export function BalancedThoughtsScreen({
 
   return (
     <Screen
-      accent={accent}
+      accent={DISTORTION_ACCENTS[distortionId]}
       header={<NavigationHeader title={t('balancedThoughts.title')} />}
     >
       <PagedList
@@ -42,7 +41,7 @@ export function BalancedThoughtsScreen({
           <DistortionName
             name={getDistortion(distortionId).name}
             variant="bodySemibold"
-            tone={accent}
+            tone="secondary"
           />
         }
         emptyState={

@@ -171,6 +171,7 @@ describe('the summary', () => {
   test('"Five more" brings a missed item back', async () => {
     await startRound();
     await answerQuestions(FIRST_ANSWER_WRONG);
+    await waitUntilIdle();
     await pressButton('Five more');
 
     expect(screen.getByText('You lock your keys in the van.')).toBeVisible();
