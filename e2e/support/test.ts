@@ -44,9 +44,10 @@ function createAppDriver(page) {
     async waitForSheet() {
       const closeButton = page.getByRole('dialog').getByLabel('Close');
       await expect(closeButton).toBeInViewport();
-      await closeButton.click({ trial: true });
+      const handle = await closeButton.elementHandle();
+      await handle.waitForElementState('stable');
     },
-    /** `operation` is `read`, `write` or `export`. */
+    /** `operation` is `read`, `write`, `export` or `pick`. */
     failNextOperation: operation =>
       page.evaluate(
         value => (window.faults.failingOperation = value),

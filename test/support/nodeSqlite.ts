@@ -2,7 +2,7 @@ import { Database as SqliteDatabase } from 'node-sqlite3-wasm';
 
 import type { SqlConnection } from '../../src/database/connection';
 
-export interface NodeConnection extends SqlConnection {
+interface NodeConnection extends SqlConnection {
   closeConnection(): void;
 }
 

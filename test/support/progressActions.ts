@@ -37,7 +37,9 @@ export function getChart() {
 
 export async function tapChart(x, y) {
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x, y }])
+    fireGestureHandler(getByGestureTestId('chart-tap'), [
+      { state: State.ACTIVE, x, y },
+    ])
   );
   await settleApp();
 }

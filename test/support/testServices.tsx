@@ -4,17 +4,8 @@ import { createFakeDeviceLock } from '../../dev/fakes/deviceLock';
 import { createFakeNotifier } from '../../dev/fakes/notifier';
 import { createFakeWidgetStore } from '../../dev/fakes/widgetStore';
 import { flagStore } from '../../src/services/flagStore';
+import { createFakeClock } from './fakeClock';
 import { createTestDatabase } from './testDatabase';
-
-/** Follows Jest's fake time. Assign `timeZone` to change zone. */
-function createFakeClock(timeZone) {
-  const clock = {
-    timeZone,
-    getNow: () => new Date(),
-    getTimeZone: () => clock.timeZone,
-  };
-  return clock;
-}
 
 function FakeTimePicker({ time, label, onChange }) {
   return <TextInput aria-label={label} value={time} onChangeText={onChange} />;
