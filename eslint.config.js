@@ -126,7 +126,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', 'expo*', '@*'] },
+        { patterns: ['react*', 'expo', 'expo-*', '@*'] },
       ],
     },
   },

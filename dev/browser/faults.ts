@@ -10,7 +10,7 @@ const RECORD_WRITE =
   /^(INSERT INTO|UPDATE|DELETE FROM) (?!editor_drafts|session_drafts)/;
 
 export const faults = {
-  /** `open`, `read`, `write` or `export`. It fails once. */
+  /** `open`, `read`, `write`, `export` or `pick`. It fails once. */
   failingOperation: null as string | null,
   /** Once set, the next read never ends, which holds a screen's loading state. */
   suspendsReads: false,

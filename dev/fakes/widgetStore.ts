@@ -1,4 +1,5 @@
-import type { WidgetState, WidgetStore } from '../../src/services/types';
+import type { WidgetState } from '../../src/domain/widgetConfig';
+import type { WidgetStore } from '../../src/services/types';
 
 interface FakeWidgetStore extends WidgetStore {
   state: WidgetState | null;

@@ -1,5 +1,6 @@
-/** Returns a number from 0 inclusive to 1 exclusive, like `Math.random`. */
-export type Random = () => number;
+import type { Random } from '../../src/domain/random';
+
+export type { Random };
 
 const MULTIPLIER = 48_271;
 const MODULUS = 2 ** 31 - 1;

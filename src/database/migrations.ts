@@ -67,6 +67,8 @@ CREATE TABLE thought_records (
 ) STRICT;
 CREATE INDEX thought_records_by_sort_key ON thought_records (sortKey);
 CREATE INDEX thought_records_by_date ON thought_records (localDate, status);
+CREATE INDEX thought_records_statistics
+  ON thought_records (distortionIds, status, emotions);
 
 CREATE TABLE mood_entries (
   id TEXT PRIMARY KEY,

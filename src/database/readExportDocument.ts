@@ -1,7 +1,7 @@
 import {
   EXPORT_SCHEMA_VERSION,
   type ExportDocument,
-} from '../domain/fileFormat';
+} from '../domain/exportFormat';
 import type { SqlConnection } from './connection';
 import { listActivityDays } from './repositories/activityDays';
 import { listAssessmentResults } from './repositories/assessmentResults';

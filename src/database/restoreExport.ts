@@ -1,4 +1,4 @@
-import type { ExportContent } from '../domain/fileFormat';
+import type { ExportContent } from '../domain/exportFormat';
 import type { SqlConnection } from './connection';
 import { mergeUserRecords } from './mergeUserRecords';
 import { getSettings, updateSettings } from './repositories/settings';

@@ -1,4 +1,4 @@
-import { MAX_EXPORT_BYTE_COUNT, type ExportDocument } from './fileFormat';
+import { MAX_EXPORT_BYTE_COUNT, type ExportDocument } from './exportFormat';
 import type { LocalDate } from './localDate';
 import { COLLECTION_NAMES } from './userRecords';
 

@@ -4,7 +4,7 @@ import {
   EXPORT_SCHEMA_VERSION,
   exportContentSchema,
   type ExportContent,
-} from './fileFormat';
+} from './exportFormat';
 import {
   describeIssue,
   findDuplicateKey,

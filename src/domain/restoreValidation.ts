@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { localDateSchema } from './fieldSchemas';
-import type { ExportContent } from './fileFormat';
+import type { ExportContent } from './exportFormat';
 import type { LocalDate } from './localDate';
 import type { Settings } from './settings';
 import { isBlank } from './text';

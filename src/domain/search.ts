@@ -1,7 +1,7 @@
 import { removeNulCharacters } from './text';
 
 /** A half-open range of UTF-16 indexes. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../store/hooks';
 import type { Autosaver } from './createAutosaver';
 import { useAutosave } from './useAutosave';
 
-export interface EditorAutosaver<Form> extends Autosaver<Form> {
+interface EditorAutosaver<Form> extends Autosaver<Form> {
   /** Deletes the draft and stops autosaving. Reopen the editor afterwards. */
   discard(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { parseSearchWords } from '../domain/search';
 
-export interface Search {
+interface Search {
   /** The normalised words of the query. */
   words: string[];
   /** Changes when the query is cleared. Use it as the search field's `key`. */

@@ -1,4 +1,4 @@
-import { MAX_EXPORT_BYTE_COUNT } from '../domain/fileFormat';
+import { MAX_EXPORT_BYTE_COUNT } from '../domain/exportFormat';
 import { parseExport, type ParseResult } from '../domain/restoreParser';
 import type { PickedFile } from './types';
 

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Database } from '../database/database';
 import type { LocalDate, LocalTime, Weekday } from '../domain/localDate';
+import type { WidgetState } from '../domain/widgetConfig';
 
 export interface Flags {
   isDisclaimerAccepted: boolean;
@@ -60,11 +61,6 @@ export interface FileTransfer {
   pickFile(): Promise<PickedFile | null>;
   /** Deletes cached files that are at least `minimumAgeMs` old. */
   deleteCachedFiles(minimumAgeMs: number): Promise<void>;
-}
-
-export interface WidgetState {
-  opacity: number;
-  quoteOffset: number;
 }
 
 export interface WidgetStore {

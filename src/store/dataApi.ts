@@ -1,7 +1,7 @@
 import { emptyAllTables } from '../database/emptyAllTables';
 import { readExportDocument } from '../database/readExportDocument';
 import { restoreExport } from '../database/restoreExport';
-import type { ExportContent } from '../domain/fileFormat';
+import type { ExportContent } from '../domain/exportFormat';
 import { serialiseExport } from '../domain/exportSerialiser';
 import { api, TAG_TYPES } from './api';
 import { getSaveTime } from './getSaveTime';

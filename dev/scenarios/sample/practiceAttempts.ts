@@ -1,3 +1,4 @@
+import { PRACTICE_ITEMS } from '../../../src/content/practiceCatalogue';
 import * as v from 'valibot';
 
 import { findById } from '../../../src/content/findById';
@@ -10,7 +11,6 @@ import {
   resolveSaveTime,
   type ScenarioContext,
 } from '../context';
-import { PRACTICE_ANSWER_KEY } from '../practiceAnswerKey';
 import { createUuid } from '../random';
 import rounds from './data/practiceRounds.json';
 
@@ -22,7 +22,7 @@ export function createPracticeAttempts(
   return rounds.flatMap(round => {
     const startMs = Date.parse(resolveSaveTime(context, round).timestamp);
     return round.answers.map(({ itemId, answerId }, index) => {
-      const { correctAnswerId } = findById(PRACTICE_ANSWER_KEY, itemId);
+      const { correctAnswerId } = findById(PRACTICE_ITEMS, itemId);
       const answeredMs = startMs + index * ANSWER_INTERVAL_MS;
       return v.parse(practiceAttemptSchema, {
         id: createUuid(context.random),

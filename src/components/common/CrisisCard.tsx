@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { crisisCardDismissed } from '../../store/crisisCardSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { layoutStyles, SPACING } from '../../theme/layout';
@@ -21,20 +17,16 @@ import { IconTile } from './IconTile';
 import { IsInSheetContext } from './sheetContexts';
 import { TextButton } from './TextButton';
 
-const MIN_HEIGHT_FOR_FULL_CARD = 700;
-
 /** Points to Help. Where space is short it collapses, so that it never covers the text. */
 export function CrisisCard(): ReactNode {
   const { t } = useTranslation();
   const { accents } = useTheme();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isCollapsed =
-    use(IsInSheetContext) ||
-    isKeyboardVisible ||
-    height / fontScale < MIN_HEIGHT_FOR_FULL_CARD;
+    use(IsInSheetContext) || isKeyboardVisible || isShortScreen;
   const borderStyle = { borderColor: accents.teal.fill };
 
   useEffect(() => {

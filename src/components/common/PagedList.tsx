@@ -52,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       testID="paged-list"
+      tabIndex={0}
       data={items}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}
       ListHeaderComponent={

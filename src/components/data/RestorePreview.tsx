@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import type { ExportContent } from '../../domain/fileFormat';
+import type { ExportContent } from '../../domain/exportFormat';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { TitleHeader } from '../common/TitleHeader';
 import { FileCard } from './FileCard';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_EXPORT_MEGABYTES } from '../../domain/fileFormat';
+import { MAX_EXPORT_MEGABYTES } from '../../domain/exportFormat';
 import type { Refusal } from '../../domain/restoreParser';
 import { FileCard } from './FileCard';
 import { InvalidValueDetails } from './InvalidValueDetails';

@@ -18,7 +18,6 @@ export const common = {
     Journal: 'Journal',
     Progress: 'Progress',
   },
-  moods: { 1: 'Rough', 2: 'Low', 3: 'Okay', 4: 'Good', 5: 'Great' },
   readFailed: {
     title: 'That didn’t load',
     message: 'Nothing is lost. What you saved is still on this phone.',

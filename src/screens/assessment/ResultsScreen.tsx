@@ -9,7 +9,7 @@ import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { TitleHeader } from '../../components/common/TitleHeader';
-import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import type { PathId } from '../../domain/path';
 import { useAction } from '../../hooks/useAction';
 import { useSettings } from '../../hooks/useSettings';

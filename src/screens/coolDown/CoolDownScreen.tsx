@@ -12,7 +12,7 @@ import { TextButton } from '../../components/common/TextButton';
 import { CoolDownMessage } from '../../components/coolDown/CoolDownMessage';
 import { BreathingButton } from '../../components/sessions/BreathingButton';
 import { BreathingExercise } from '../../components/sessions/BreathingExercise';
-import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { useBreathing } from '../../components/sessions/useBreathing';
 import { COOL_DOWN_SECONDS } from '../../domain/breathing';
 import type { StackScreenProps } from '../../navigation/routes';

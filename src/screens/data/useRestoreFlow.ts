@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ExportContent } from '../../domain/fileFormat';
+import type { ExportContent } from '../../domain/exportFormat';
 import type { Refusal } from '../../domain/restoreParser';
 import { showToast } from '../../hooks/toast';
 import { useAction, type Action } from '../../hooks/useAction';

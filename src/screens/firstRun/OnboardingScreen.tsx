@@ -11,7 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { TextButton } from '../../components/common/TextButton';
 import { TitleHeader } from '../../components/common/TitleHeader';
-import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { getPath } from '../../content/paths';
 import { useAction } from '../../hooks/useAction';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';

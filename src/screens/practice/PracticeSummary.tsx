@@ -9,7 +9,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { MissCard } from '../../components/practice/MissCard';
 import { RoundResult } from '../../components/practice/RoundResult';
-import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { PRACTICE_ITEMS } from '../../content/practiceCatalogue';
 import type { RoundSummary } from '../../domain/practiceSummary';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';

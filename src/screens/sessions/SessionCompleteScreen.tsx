@@ -7,7 +7,7 @@ import { PendingScreen } from '../../components/common/PendingScreen';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { ClosingSummary } from '../../components/sessions/ClosingSummary';
-import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { getPath, getSession } from '../../content/paths';
 import { getPathProgress, getSessionOutcome } from '../../domain/pathProgress';
 import { findAnsweredPrompt } from '../../domain/sessionAnswers';

@@ -10,7 +10,7 @@ import { InlineError } from '../../components/common/InlineError';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { StepHeader } from '../../components/common/StepHeader';
-import { DoubleTapGuard } from '../../components/sessions/DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { PlayerButtons } from '../../components/sessions/PlayerButtons';
 import { PATH_ACCENTS } from '../../theme/accents';
 import { DURATIONS, SPACING } from '../../theme/layout';

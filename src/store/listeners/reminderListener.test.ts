@@ -1,11 +1,8 @@
-import { createFakeNotifier } from '../../../dev/fakes/notifier';
-import { createFakeWidgetStore } from '../../../dev/fakes/widgetStore';
-import { createTestDatabase } from '../../../test/support/testDatabase';
+import { createTestStore } from '../../../test/support/testStore';
 import { journalApi } from '../journalApi';
 import { appActivated } from '../lifecycleActions';
 import { clockRead } from '../localTimeSlice';
 import { settingsApi } from '../settingsApi';
-import { createStore } from '../store';
 import { streakApi } from '../streakApi';
 
 const { getSettings, updateSettings } = settingsApi.endpoints;
@@ -14,21 +11,9 @@ const SAVE_ENTRY = journalApi.endpoints.saveJournalEntry.initiate({
   form: { title: '', body: 'Walked to work.', prompt: null },
 });
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Creates a store on 8 January with no screen, and so no streak subscriber. */
 async function startStore({ reminderEnabled = true } = {}) {
-  const services = {
-    database: createTestDatabase(),
-    clock: {
-      getNow: () => new Date('2027-01-08T18:40:00Z'),
-      getTimeZone: () => 'Europe/London',
-    },
-    notifier: createFakeNotifier(),
-    widgetStore: createFakeWidgetStore(),
-    fileTransfer: { deleteCachedFiles: async () => undefined },
-  };
-  const store = createStore(services);
+  const { store, services } = createTestStore();
 
   async function dispatchAction(action) {
     const result = await store.dispatch(action);
