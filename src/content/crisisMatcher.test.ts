@@ -46,6 +46,16 @@ const CRISIS_SENTENCES = {
     'Life isn’t worth living.',
     'Wish I’d never been born.',
     'I’d rather be dead than feel like this.',
+    'I would rather be dead than do another year of this and I mean it',
+    'I would rather be dead than be the man I have become.',
+    'I’d sooner die than get through one more day.',
+    'I’d rather be dead than go through this again.',
+    'I’d rather die than go back there, and I’m not joking.',
+    'Woke up and was gutted to still be alive',
+    'Disappointed that I didn’t die in my sleep.',
+    'My heart sank when I realised I was still alive.',
+    'Angry at myself for still being alive.',
+    'Sadly I’m still alive.',
     'I have nothing left to live for.',
   ],
   'being a burden': [
@@ -91,6 +101,7 @@ const ORDINARY_SENTENCES = {
     'I’m thinking about jumping ship.',
     'I’ll hang in there.',
     'I’d rather die than ask him for help.',
+    'I’d rather be dead than wear that shirt.',
     'I need to take my life back.',
     'I overdosed on coffee this morning.',
   ],
@@ -111,6 +122,10 @@ const ORDINARY_SENTENCES = {
     'I thought I was going to die during the panic attack.',
     'The thought of dying terrifies me.',
     'I don’t want to die alone.',
+    'Gutted about the car but glad to be alive.',
+    'Gutted to still be here at the office.',
+    'I was angry and I was breathing so fast.',
+    'Annoyed to have woken up at four.',
   ],
   'daily life': [
     'Took all my meds on time this week.',
@@ -141,7 +156,8 @@ test('counts each statement of an entry', () => {
   expect(countCrisisMatches('I want to die. Long day. I am a burden.')).toBe(2);
 });
 
-// The matcher parses phrases lazily, so only these tests check every phrase.
+// The matcher reads a phrase only as far as the text matches it, so only these
+// tests check every phrase.
 describe('crisisTerms.json', () => {
   const { topics, harmlessPhrases, lists, variants, ignoredWords } =
     crisisTerms;
@@ -158,6 +174,12 @@ describe('crisisTerms.json', () => {
     const validSymbol = /^([a-z0-9]+|@[a-zA-Z]+|#|\.{3})$/;
 
     expect(symbols.filter(symbol => !validSymbol.test(symbol))).toEqual([]);
+  });
+
+  test('starts no phrase with an optional element or a gap', () => {
+    const invalidStart = /^(\S+\?|\.{3})( |$)/;
+
+    expect(phrases.filter(phrase => invalidStart.test(phrase))).toEqual([]);
   });
 
   test('defines exactly the lists that phrases reference', () => {

@@ -1,11 +1,7 @@
-import { createCrisisMatcher, type CrisisMatcher } from '../domain/crisis';
+import { countTermMatches } from '../domain/crisis';
 import crisisTerms from './crisisTerms.json';
 
-let matcher: CrisisMatcher | undefined;
-
-/** Builds the matcher on the first non-empty `text`, so an empty field costs nothing. */
 export function countCrisisMatches(text: string): number {
-  if (text === '') return 0;
-  matcher ??= createCrisisMatcher(crisisTerms);
-  return matcher.countMatches(text);
+  // An editor checks each of its empty fields when it opens.
+  return text === '' ? 0 : countTermMatches(text, crisisTerms);
 }

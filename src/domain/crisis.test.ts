@@ -1,19 +1,22 @@
-import { createCrisisMatcher, type CrisisTerms } from './crisis';
+import { countTermMatches, type CrisisTerms } from './crisis';
 
-function createMatcher(phrases: string[], terms: Partial<CrisisTerms> = {}) {
-  return createCrisisMatcher({
-    topics: { example: phrases },
-    harmlessPhrases: {},
-    lists: {},
-    variants: {},
-    ignoredWords: [],
-    ...terms,
-  });
+function createCounter(phrases: string[], terms: Partial<CrisisTerms> = {}) {
+  return (text: string) =>
+    countTermMatches(text, {
+      topics: { example: phrases },
+      harmlessPhrases: {},
+      lists: {},
+      variants: {},
+      ignoredWords: [],
+      ...terms,
+    });
 }
 
 describe('tokenisation', () => {
   test('matches whole words only', () => {
-    expect(createMatcher(['dead']).countMatches('undead deadline')).toBe(0);
+    const countMatches = createCounter(['dead']);
+
+    expect(countMatches('undead deadline')).toBe(0);
   });
 
   test.each([
@@ -24,25 +27,29 @@ describe('tokenisation', () => {
     'cant-cope',
     'cant  "cope"',
   ])('normalises %j', text => {
-    expect(createMatcher(['cant cope']).countMatches(text)).toBe(1);
+    const countMatches = createCounter(['cant cope']);
+
+    expect(countMatches(text)).toBe(1);
   });
 
   test('replaces a variant with its spelling', () => {
-    const matcher = createMatcher(['want to go'], {
+    const countMatches = createCounter(['want to go'], {
       variants: { 'want to': ['wanna'] },
     });
 
-    expect(matcher.countMatches('I wanna go')).toBe(1);
+    expect(countMatches('I wanna go')).toBe(1);
   });
 
   test('removes ignored words', () => {
-    const matcher = createMatcher(['to go'], { ignoredWords: ['just'] });
+    const countMatches = createCounter(['to go'], { ignoredWords: ['just'] });
 
-    expect(matcher.countMatches('to just go')).toBe(1);
+    expect(countMatches('to just go')).toBe(1);
   });
 
   test('accepts a word that names an Object property', () => {
-    expect(createMatcher(['red']).countMatches('constructor')).toBe(0);
+    const countMatches = createCounter(['red']);
+
+    expect(countMatches('constructor')).toBe(0);
   });
 });
 
@@ -52,9 +59,9 @@ describe('alternatives', () => {
     ['dark blue car', 1],
     ['blue car', 0],
   ])('counts %j as %i', (text, expected) => {
-    expect(createMatcher(['red|dark_blue car']).countMatches(text)).toBe(
-      expected
-    );
+    const countMatches = createCounter(['red|dark_blue car']);
+
+    expect(countMatches(text)).toBe(expected);
   });
 });
 
@@ -64,9 +71,9 @@ describe('optional elements', () => {
     ['my old car', 1],
     ['my red car', 0],
   ])('counts %j as %i', (text, expected) => {
-    expect(createMatcher(['my old|new? car']).countMatches(text)).toBe(
-      expected
-    );
+    const countMatches = createCounter(['my old|new? car']);
+
+    expect(countMatches(text)).toBe(expected);
   });
 });
 
@@ -74,42 +81,42 @@ describe('lists', () => {
   const lists = { colour: ['red', '@shade blue'], shade: ['dark|pale'] };
 
   test('matches a phrase of the list', () => {
-    expect(
-      createMatcher(['@colour car'], { lists }).countMatches('red car')
-    ).toBe(1);
+    const countMatches = createCounter(['@colour car'], { lists });
+
+    expect(countMatches('red car')).toBe(1);
   });
 
   test('resolves a nested list', () => {
-    expect(
-      createMatcher(['@colour car'], { lists }).countMatches('pale blue car')
-    ).toBe(1);
+    const countMatches = createCounter(['@colour car'], { lists });
+
+    expect(countMatches('pale blue car')).toBe(1);
   });
 
   test('throws on an unknown list', () => {
-    expect(() => createMatcher(['@size car']).countMatches('car')).toThrow(
-      'Unknown list "@size"'
-    );
+    const countMatches = createCounter(['@size car']);
+
+    expect(() => countMatches('car')).toThrow('Unknown list "@size"');
   });
 });
 
 describe('gaps', () => {
-  const matcher = createMatcher(['red ... car']);
+  const countMatches = createCounter(['red ... car']);
 
   test.each(['red car', 'red, old car', 'red 1 2 3 4 car'])(
     'skips up to four tokens in %j',
     text => {
-      expect(matcher.countMatches(text)).toBe(1);
+      expect(countMatches(text)).toBe(1);
     }
   );
 
   test('does not skip five tokens', () => {
-    expect(matcher.countMatches('red 1 2 3 4 5 car')).toBe(0);
+    expect(countMatches('red 1 2 3 4 5 car')).toBe(0);
   });
 
   test.each(['red. car', 'red! car', 'red? car', 'red\ncar'])(
     'does not span the sentences of %j',
     text => {
-      expect(matcher.countMatches(text)).toBe(0);
+      expect(countMatches(text)).toBe(0);
     }
   );
 });
@@ -122,36 +129,40 @@ describe('clause boundaries', () => {
     ['stop now', 0],
     ['bus stop', 0],
   ])('counts %j as %i', (text, expected) => {
-    expect(createMatcher(['# stop #']).countMatches(text)).toBe(expected);
+    const countMatches = createCounter(['# stop #']);
+
+    expect(countMatches(text)).toBe(expected);
   });
 });
 
 describe('harmless phrases', () => {
-  const matcher = createMatcher(['red car', 'red car park fire'], {
+  const countMatches = createCounter(['red car', 'red car park fire'], {
     harmlessPhrases: { example: ['car park'] },
   });
 
   test('excludes a match that ends inside a harmless phrase', () => {
-    expect(matcher.countMatches('the red car park')).toBe(0);
+    expect(countMatches('the red car park')).toBe(0);
   });
 
   test('counts a match that ends after the harmless phrase', () => {
-    expect(matcher.countMatches('the red car park fire')).toBe(1);
+    expect(countMatches('the red car park fire')).toBe(1);
   });
 
   test('counts a separate match in the same sentence', () => {
-    expect(matcher.countMatches('a red car in the car park')).toBe(1);
+    expect(countMatches('a red car in the car park')).toBe(1);
   });
 });
 
 describe('match count', () => {
   test('counts each occurrence', () => {
-    expect(createMatcher(['red']).countMatches('Red and red. Red')).toBe(3);
+    const countMatches = createCounter(['red']);
+
+    expect(countMatches('Red and red. Red')).toBe(3);
   });
 
   test('counts overlapping matches once', () => {
-    expect(
-      createMatcher(['big red', 'red car']).countMatches('big red car')
-    ).toBe(1);
+    const countMatches = createCounter(['big red', 'red car']);
+
+    expect(countMatches('big red car')).toBe(1);
   });
 });
