@@ -2,19 +2,29 @@ import type { SqlConnection, SqlValue } from './connection';
 
 /**
  * What happens when a row's key exists. `keepNewer` compares `updatedAt`, and
- * treats a null value as older than any other.
+ * treats a null value as older than any other. `overwrite` never decreases it.
  */
 export type ConflictPolicy = 'overwrite' | 'keepNewer' | 'keepStored';
 
 // Each statement is a round trip to the native module, so rows are batched.
 const BATCH_SIZE = 100;
 
+// An edit made after the clock is set back must still be newer than the version
+// it replaces, or restoring an earlier export would undo it.
+const NEXT_UPDATED_AT = `CASE WHEN excluded.updatedAt < updatedAt
+  THEN strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds')
+  ELSE excluded.updatedAt END`;
+
+function buildAssignment(column: string): string {
+  const value = column === 'updatedAt' ? NEXT_UPDATED_AT : `excluded.${column}`;
+  return `${column} = ${value}`;
+}
+
 function buildConflictAction(
   columns: readonly string[],
   policy: ConflictPolicy
 ): string {
-  const assignments = columns.map(column => `${column} = excluded.${column}`);
-  const update = `UPDATE SET ${assignments.join(', ')}`;
+  const update = `UPDATE SET ${columns.map(buildAssignment).join(', ')}`;
   switch (policy) {
     case 'overwrite':
       return update;

@@ -1,16 +1,18 @@
 import type { UserRecords } from '../domain/userRecords';
 import type { SqlConnection } from './connection';
-import { mergeEditorDrafts, mergeSessionDrafts } from './mergeDrafts';
+import { mergeDrafts } from './draftVersions';
 import {
   listActiveDates,
   recomputeActivityDays,
 } from './repositories/activityDays';
 import { writeAssessmentResults } from './repositories/assessmentResults';
+import { writeEditorDrafts } from './repositories/editorDrafts';
 import { writeFavouriteQuotes } from './repositories/favouriteQuotes';
 import { writeJournalEntries } from './repositories/journalEntries';
 import { writeMoodEntries } from './repositories/moodEntries';
 import { writePracticeAttempts } from './repositories/practiceAttempts';
 import { writeSessionCompletions } from './repositories/sessionCompletions';
+import { writeSessionDrafts } from './repositories/sessionDrafts';
 import { writeThoughtRecords } from './repositories/thoughtRecords';
 
 /** Merges `records` by id. The newer `updatedAt` wins; without one, the stored row stays. */
@@ -26,8 +28,8 @@ export async function mergeUserRecords(
   await writeFavouriteQuotes(connection, records.favouriteQuotes);
   await writePracticeAttempts(connection, records.practiceAttempts);
   // Drafts follow the records, because each is compared with its merged record.
-  await mergeSessionDrafts(connection, records.sessionDrafts);
-  await mergeEditorDrafts(connection, records.editorDrafts);
+  await mergeDrafts(connection, records.sessionDrafts, writeSessionDrafts);
+  await mergeDrafts(connection, records.editorDrafts, writeEditorDrafts);
 
   const incomingDates = [
     ...records.sessionCompletions,

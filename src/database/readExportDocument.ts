@@ -3,6 +3,7 @@ import {
   type ExportDocument,
 } from '../domain/exportFormat';
 import type { SqlConnection } from './connection';
+import { clampDraftTimes } from './draftVersions';
 import { listActivityDays } from './repositories/activityDays';
 import { listAssessmentResults } from './repositories/assessmentResults';
 import { listEditorDrafts } from './repositories/editorDrafts';
@@ -21,6 +22,13 @@ export async function readExportDocument(
   connection: SqlConnection,
   exportedAt: string
 ): Promise<ExportDocument> {
+  const sessionDrafts = await listSessionDrafts(connection);
+  const editorDrafts = [
+    ...(await listEditorDrafts(connection, 'assessment')),
+    ...(await listEditorDrafts(connection, 'thoughtRecord')),
+    ...(await listEditorDrafts(connection, 'mood')),
+    ...(await listEditorDrafts(connection, 'journal')),
+  ];
   return {
     schemaVersion: EXPORT_SCHEMA_VERSION,
     exportedAt,
@@ -28,18 +36,13 @@ export async function readExportDocument(
     widgetConfig: await getWidgetConfig(connection),
     assessmentResults: await listAssessmentResults(connection),
     sessionCompletions: await listSessionCompletions(connection),
-    sessionDrafts: await listSessionDrafts(connection),
+    sessionDrafts: await clampDraftTimes(connection, sessionDrafts),
     thoughtRecords: await listThoughtRecords(connection),
     moodEntries: await listMoodEntries(connection),
     journalEntries: await listJournalEntries(connection),
     favouriteQuotes: await listFavouriteQuotes(connection),
     activityDays: await listActivityDays(connection),
     practiceAttempts: await listPracticeAttempts(connection),
-    editorDrafts: [
-      ...(await listEditorDrafts(connection, 'assessment')),
-      ...(await listEditorDrafts(connection, 'thoughtRecord')),
-      ...(await listEditorDrafts(connection, 'mood')),
-      ...(await listEditorDrafts(connection, 'journal')),
-    ],
+    editorDrafts: await clampDraftTimes(connection, editorDrafts),
   };
 }

@@ -34,6 +34,45 @@ const emotion = fc.record({
   after: fc.option(fc.nat(100)),
 });
 
+/** Includes text that an editor autosaves but refuses to save. */
+const draftText = fc.oneof(
+  text,
+  fc.constantFrom('', ' \n', 'a\0b', '\uD83D', 'a'.repeat(20_001))
+);
+const FORM_FIELDS_BY_EDITOR = {
+  assessment: {
+    itemIndex: fc.nat(24),
+    answers: fc.constantFrom({}, { unknown: 3 }),
+  },
+  journal: { title: draftText, body: draftText, prompt: fc.option(fragment) },
+  mood: {
+    mood: fc.constantFrom(null, 1, 5),
+    tags: fc.uniqueArray(fragment),
+    pendingTag: draftText,
+    note: draftText,
+  },
+  thoughtRecord: {
+    situation: draftText,
+    automaticThought: draftText,
+    emotions: fc.array(emotion),
+    pendingEmotionName: draftText,
+    distortionIds: fc.subarray([...DISTORTION_IDS]),
+    evidenceFor: draftText,
+    evidenceAgainst: draftText,
+    balancedThought: draftText,
+  },
+};
+const editorDraft = fc.oneof(
+  ...Object.entries(FORM_FIELDS_BY_EDITOR).map(([editorType, fields]) =>
+    fc.record({
+      editorType: fc.constant(editorType),
+      recordId: id,
+      updatedAt: timestamp,
+      form: fc.record(fields),
+    })
+  )
+);
+
 function createCollection(primaryKey, fields, buildRecord = record => record) {
   return fc.uniqueArray(fc.record(fields).map(buildRecord), {
     selector: record => record[primaryKey],
@@ -55,7 +94,7 @@ export const userRecordsArbitrary = fc.record({
   sessionDrafts: createCollection('sessionId', {
     sessionId: fc.constantFrom('anger-1', 'anxiety-4', 'unknown'),
     stepIndex: fc.nat(9),
-    answers: fc.record({ triggers: text }),
+    answers: fc.record({ triggers: draftText }),
     updatedAt: timestamp,
   }),
   thoughtRecords: createCollection(
@@ -98,10 +137,7 @@ export const userRecordsArbitrary = fc.record({
     isCorrect: fc.boolean(),
     answeredAt: timestamp,
   }),
-  editorDrafts: createCollection('recordId', {
-    editorType: fc.constant('journal'),
-    recordId: id,
-    updatedAt: timestamp,
-    form: fc.record({ title: text, body: text, prompt: fc.option(fragment) }),
+  editorDrafts: fc.uniqueArray(editorDraft, {
+    selector: draft => draft.recordId,
   }),
 });
