@@ -1,4 +1,3 @@
-import { decodeUtf8 } from '../../src/services/decodeUtf8';
 import type { FileTransfer, PickedFile } from '../../src/services/types';
 import { throwIfFailing } from './faults';
 
@@ -6,7 +5,7 @@ function createPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     byteCount: file.size,
-    readText: async () => decodeUtf8(new Uint8Array(await file.arrayBuffer())),
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     deleteCopy: async () => undefined,
   };
 }

@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { decodeUtf8 } from './decodeUtf8';
 import type { FileTransfer } from './types';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
@@ -23,11 +22,22 @@ function getAgeMs(file: File): number {
   return Math.abs(Date.now() - (file.lastModified ?? 0));
 }
 
+/** On Android, `file.bytes()` needs twice the file's size on the Java heap. */
+function readBytes(file: File): Uint8Array {
+  const handle = file.open();
+  try {
+    return handle.readBytes(file.size);
+  } finally {
+    handle.close();
+  }
+}
+
 export const fileTransfer: FileTransfer = {
   async shareFile(fileName, text) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
+    // Android would copy a string twice onto its limited Java heap; bytes bypass it.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, {
       mimeType: 'application/json',
       UTI: 'public.json',
@@ -45,7 +55,7 @@ export const fileTransfer: FileTransfer = {
     return {
       name: asset.name,
       byteCount: copy.size,
-      readText: async () => decodeUtf8(await copy.bytes()),
+      readBytes: async () => readBytes(copy),
       deleteCopy: async () => copy.delete(),
     };
   },

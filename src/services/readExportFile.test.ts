@@ -15,7 +15,7 @@ test('refuses a file over 100 MB without reading it', async () => {
   expect(await readExportFile(file)).toEqual({
     refusal: { cause: 'tooLarge' },
   });
-  expect(file.readText).not.toHaveBeenCalled();
+  expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 test('reads a file of exactly 100 MB', async () => {
@@ -35,7 +35,14 @@ test.each([
   });
 });
 
-test('refuses a file cut off inside a character as malformed', async () => {
+test('rejects if the read fails, instead of refusing the file', async () => {
+  const file = buildPickedFile(FIXTURE_TEXT);
+  file.readBytes.mockRejectedValue(new Error('Read failed'));
+
+  await expect(readExportFile(file)).rejects.toThrow('Read failed');
+});
+
+test('refuses a file truncated inside a character as malformed', async () => {
   const bytes = FIXTURE_BYTES.subarray(0, FIXTURE_BYTES.indexOf('আ') + 1);
 
   expect(await readExportFile(buildPickedFile(bytes))).toEqual({

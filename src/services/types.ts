@@ -48,8 +48,7 @@ export interface Notifier {
 export interface PickedFile {
   name: string;
   byteCount: number;
-  /** Decodes the file as UTF-8. */
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
   /** Deletes the picker's cached copy. The user's own file is untouched. */
   deleteCopy(): Promise<void>;
 }

@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 import { readExportDocument } from '../../src/database/readExportDocument';
 import { restoreExport } from '../../src/database/restoreExport';
 import { parseExport } from '../../src/domain/restoreParser';
-import { decodeUtf8 } from '../../src/services/decodeUtf8';
 
 /** A frozen export with every collection filled. Every later release must restore it. */
 export const FIXTURE_TEXT = readFileSync(
@@ -27,7 +26,7 @@ export function buildPickedFile(content, overrides = {}) {
   return {
     name: 'footing-export-2027-01-08.json',
     byteCount: bytes.length,
-    readText: jest.fn(async () => decodeUtf8(bytes)),
+    readBytes: jest.fn(async () => bytes),
     deleteCopy: jest.fn(async () => undefined),
     ...overrides,
   };
