@@ -1,4 +1,4 @@
-import { findMatchRanges } from './search';
+import { findFirstMatchIndex } from './search';
 
 const EXCERPT_LENGTH = 200;
 
@@ -8,7 +8,7 @@ const LEADING_CONTEXT_LENGTH = 24;
 const SPLIT_SURROGATE = /^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/g;
 
 function findExcerptStart(text: string, words: readonly string[]): number {
-  const matchStart = findMatchRanges(text, words)[0]?.start ?? 0;
+  const matchStart = findFirstMatchIndex(text, words) ?? 0;
   if (matchStart <= LEADING_CONTEXT_LENGTH) return 0;
   const contextStart = matchStart - LEADING_CONTEXT_LENGTH;
   const whitespaceIndex = text.slice(contextStart, matchStart).search(/\s/);

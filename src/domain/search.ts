@@ -48,10 +48,12 @@ interface Segment extends TextRange {
   isAscii: boolean;
 }
 
-function splitSegments(text: string): Segment[] {
+/** Stops at `normalisedEnd`, because each non-ASCII character is normalised separately. */
+function splitSegments(text: string, normalisedEnd: number): Segment[] {
   const segments: Segment[] = [];
   let normalisedStart = 0;
   for (const match of text.matchAll(SEGMENT)) {
+    if (normalisedStart >= normalisedEnd) break;
     const [segmentText, asciiRun] = match;
     segments.push({
       start: match.index,
@@ -100,7 +102,7 @@ export function findMatchRanges(
 ): TextRange[] {
   if (words.length === 0) return [];
   const normalisedText = normaliseText(text);
-  const segments = splitSegments(text);
+  const segments = splitSegments(text, normalisedText.length);
   const ranges = words
     .flatMap(word => findOccurrences(normalisedText, word))
     .map(({ start, end }) => ({
@@ -108,4 +110,19 @@ export function findMatchRanges(
       end: getOriginalRange(segments, end - 1).end,
     }));
   return mergeRanges(ranges);
+}
+
+/** Returns the index in `text` of the first match of normalised `words`, or `null`. */
+export function findFirstMatchIndex(
+  text: string,
+  words: readonly string[]
+): number | null {
+  if (words.length === 0) return null;
+  const normalisedText = normaliseText(text);
+  const starts = words
+    .map(word => normalisedText.indexOf(word))
+    .filter(start => start !== -1);
+  if (starts.length === 0) return null;
+  const start = Math.min(...starts);
+  return getOriginalRange(splitSegments(text, start + 1), start).start;
 }
