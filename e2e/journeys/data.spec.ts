@@ -26,7 +26,7 @@ test('exports, deletes all data and restores it from onboarding', async ({
   await chooseFile(app, page, originalExport.subarray(0, 5_000));
   await expect(app.findText('This file is cut off or damaged')).toBeVisible();
   await chooseFile(app, page, originalExport);
-  await expect(app.findText('What this file holds')).toBeVisible();
+  await expect(app.findText('In this file')).toBeVisible();
   await checkAccessibility(page, 'restore preview');
   await app.pressButton('Restore');
   await expect(app.findControl('tab', 'Home')).toBeVisible();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UserRecords } from '../../domain/userRecords';
 import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { layoutStyles, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -26,12 +27,13 @@ const ROWS = [
 export function RecordCounts({ records }: { records: UserRecords }): ReactNode {
   const { t } = useTranslation('data');
   const isCompact = useIsCompact();
+  const isShortScreen = useIsShortScreen();
   const rows = ROWS.filter(({ name }) => records[name].length > 0);
 
   if (rows.length === 0) {
     return (
       <RestoreOutcome
-        icon="file-tray"
+        icon={isShortScreen ? null : 'file-tray'}
         accent="blue"
         title={t('preview.emptyTitle')}
         message={t('preview.emptyMessage')}
@@ -40,7 +42,6 @@ export function RecordCounts({ records }: { records: UserRecords }): ReactNode {
   }
   return (
     <>
-      {' '}
       <Card style={styles.card}>
         {rows.map(({ name, icon, accent }) => {
           const label = t(`sections.${name}`);

@@ -24,7 +24,7 @@ function RecordRows({ rowCount }: { rowCount: number }): ReactNode {
   ));
 }
 
-/** A file whose records travel along a dotted trail to a phone. */
+/** A file, a dotted arrow and a phone. */
 export function RestoreIllustration(): ReactNode {
   const { colors, accents } = useTheme();
   return (
@@ -48,7 +48,7 @@ export function RestoreIllustration(): ReactNode {
           <Path
             d="M14 0H62L88 26V98Q88 112 74 112H14Q0 112 0 98V14Q0 0 14 0ZM62 0V16Q62 26 72 26H88Z"
             fill={colors.card}
-            stroke={colors.track}
+            stroke={colors.textSecondary}
             strokeWidth={2}
             strokeLinejoin="round"
           />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
@@ -15,13 +16,14 @@ const ROWS = [
 
 export function RestoreIntro(): ReactNode {
   const { t } = useTranslation('data');
+  const isShortScreen = useIsShortScreen();
   return (
     <>
       <TitleHeader
         overline={t('restore.overline')}
         title={t('restore.title')}
       />
-      <RestoreIllustration />
+      {!isShortScreen && <RestoreIllustration />}
       <RowGroup>
         {ROWS.map(({ name, icon, accent }) => (
           <ListRow

@@ -8,7 +8,8 @@ import type { IconName } from '../common/Icon';
 import { IconIllustration } from '../common/IconIllustration';
 
 interface Props {
-  icon: IconName;
+  /** `null` omits the illustration. */
+  icon: IconName | null;
   accent: AccentName;
   title: string;
   message: string;
@@ -27,7 +28,7 @@ export function RestoreOutcome({
 
   return (
     <View style={styles.container}>
-      <IconIllustration icon={icon} accent={accent} />
+      {icon && <IconIllustration icon={icon} accent={accent} />}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>

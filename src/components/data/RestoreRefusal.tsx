@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_EXPORT_MEGABYTES } from '../../domain/exportFormat';
 import type { Refusal } from '../../domain/restoreParser';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { FileCard } from './FileCard';
 import { InvalidValueDetails } from './InvalidValueDetails';
 import { RestoreOutcome } from './RestoreOutcome';
@@ -14,10 +15,12 @@ interface Props {
 
 export function RestoreRefusal({ fileName, refusal }: Props): ReactNode {
   const { t } = useTranslation('data');
+  const isShortScreen = useIsShortScreen();
+  const hasDetails = refusal.cause === 'invalidValue';
   return (
     <>
       <RestoreOutcome
-        icon="alert-circle"
+        icon={isShortScreen && hasDetails ? null : 'alert-circle'}
         accent="red"
         title={t(`refusal.${refusal.cause}.title`)}
         message={t(`refusal.${refusal.cause}.message`, {
@@ -25,9 +28,7 @@ export function RestoreRefusal({ fileName, refusal }: Props): ReactNode {
         })}
       />
       <FileCard fileName={fileName} caption={t('refusal.unchanged')}>
-        {refusal.cause === 'invalidValue' && (
-          <InvalidValueDetails invalidValue={refusal} />
-        )}
+        {hasDetails && <InvalidValueDetails invalidValue={refusal} />}
       </FileCard>
     </>
   );

@@ -44,7 +44,7 @@ export const data = {
   },
   preview: {
     overline: 'Ready to restore',
-    title: 'What this file holds',
+    title: 'In this file',
     exportedAt: 'Exported {{date}} at {{time}}',
     count: '{{count, number}}',
     countLabel: '{{label}}: {{count, number}}',

@@ -113,6 +113,22 @@ test('leaves no entry text or search word in the store', async () => {
   expect(JSON.stringify(store.getState())).not.toMatch(/zebedee/i);
 });
 
+test('removes the retry of a failed autosave when the deletion starts', async () => {
+  const app = await renderApp();
+  await pressTab('Journal');
+  await pressButton('New entry');
+  app.database.failOnce(/INSERT INTO editor_drafts/);
+  await enterText('Entry', 'Met Zebedee.');
+  await pressButton('Close');
+  await pressTab('Home');
+  await typeKeyword('DELETE');
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+
+  app.fileTransfer.deleteCachedFiles.mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Delete');
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
 test('shows onboarding again after the disclaimer', async () => {
   await renderApp();
   await deleteAllData();
