@@ -36,6 +36,20 @@ test('keeps the note when the sheet is dragged down or its backdrop is tapped', 
   await expect(noteField).toHaveValue('Before the backdrop');
 });
 
+test('keeps Save in view when the window shrinks under the sheet', async ({
+  app,
+  page,
+}) => {
+  await app.openApp({ scenario: 'empty' });
+  await app.pressButton('Low');
+  await app.waitForSheet();
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(app.findControl('button', 'Save check-in')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('checks in with two taps on a small screen, and finds it in Progress', async ({
   app,
   page,

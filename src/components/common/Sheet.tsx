@@ -1,7 +1,14 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -12,7 +19,9 @@ import { AdjustSheetCountContext } from './sheetContexts';
 
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet(props: SheetProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+  // The library does not remeasure its container when topInset changes.
+  const [topInset] = useState(useSafeAreaInsets().top);
+  const { height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
   const adjustSheetCount = use(AdjustSheetCountContext);
   const modalRef = useRef<BottomSheetModal>(null);
@@ -49,7 +58,9 @@ export function Sheet(props: SheetProps): ReactNode {
       accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
-      topInset={top + SPACING.sm}
+      topInset={topInset}
+      // Keeps the position above 0, a value that the library ignores after a window resize.
+      maxDynamicContentSize={windowHeight - topInset - SPACING.sm}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
