@@ -57,3 +57,13 @@ test('writes the same value on retry after a failed write', async () => {
 
   expect(writeValue.mock.calls).toEqual([['text'], ['text']]);
 });
+
+test('reports recovery when a save follows a failed write', async () => {
+  const { autosaver, writeValue, onRecovery } = createTestAutosaver();
+  writeValue.mockRejectedValueOnce(new Error('Write failed'));
+  autosaver.schedule('text');
+  await autosaver.flush();
+  await autosaver.finish(async () => undefined);
+
+  expect(onRecovery).toHaveBeenCalledTimes(1);
+});

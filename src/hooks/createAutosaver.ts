@@ -18,7 +18,7 @@ export interface Autosaver<Value> {
 interface Callbacks<Value> {
   writeValue(value: Value): Promise<unknown>;
   onFailure(retry: () => Promise<void>): void;
-  /** Called on the first successful write after a failure. */
+  /** Called on the first successful write or `finish` after a failure. */
   onRecovery(): void;
 }
 
@@ -61,7 +61,9 @@ export function createAutosaver<Value>({
     async finish(task) {
       isStopped = true;
       try {
-        return await task();
+        const result = await task();
+        if (hasFailed) onRecovery();
+        return result;
       } catch (error) {
         isStopped = false;
         void flush();
