@@ -1,3 +1,4 @@
+import { checkAccessibility } from '../support/accessibility';
 import { expect, test } from '../support/test';
 
 test('writes, finds, edits and deletes a journal entry', async ({
@@ -8,6 +9,7 @@ test('writes, finds, edits and deletes a journal entry', async ({
   await app.pressTab('Journal');
   await app.pressButton('Write your first entry');
   await app.enterText('Entry', 'Met Sam at the café. I can’t stop smiling.');
+  await checkAccessibility(page, 'the journal editor');
   await app.pressButton('Save');
   await expect(app.findText('Entry saved')).toBeVisible();
 
@@ -15,6 +17,7 @@ test('writes, finds, edits and deletes a journal entry', async ({
   await app.pressTab('Journal');
   await app.findControl('searchbox', 'Search your journal').fill("can't cafe");
   await expect(page.getByTestId('search-match')).toHaveText(['café', 'can’t']);
+  await checkAccessibility(page, 'the journal search results');
 
   await app.pressButton(/Met Sam/);
   await app.enterText('Title (optional)', 'Coffee');

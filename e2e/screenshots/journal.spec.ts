@@ -55,6 +55,12 @@ test('journal editor', async ({ app, page }) => {
   await captureState(page, 'journal-unsaved');
 
   await app.pressButton('New entry');
+  await app.pressButton('Write without a prompt');
+  await app.pressButton('Discard');
+  await captureState(page, 'journal-editor-discard');
+
+  await app.pressButton('Keep');
+  await app.pressButton('Use today’s prompt');
   await app.failNextOperation('write');
   await app.pressButton('Save');
   await captureState(page, 'journal-editor-failed', { isMainScreen: true });
@@ -65,4 +71,21 @@ test('journal editor', async ({ app, page }) => {
   await app.findText('Entry saved').waitFor({ state: 'hidden' });
   await app.waitForSheet();
   await captureState(page, 'journal-delete');
+});
+
+test('stored journal entry', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressTab('Journal');
+  await app.pressButton(/The call with Dad/);
+  await captureState(page, 'journal-entry');
+
+  await app.pressButton('Close');
+  await app.failNextOperation('read');
+  await app.pressButton(/The call with Dad/);
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'journal-entry-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'journal-entry-loading');
 });

@@ -45,6 +45,20 @@ test('mood range without check-ins', async ({ app, page }) => {
   await captureState(page, 'mood-empty-range');
 });
 
+test('mood insights that do not load', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressTab('Progress');
+  await app.findText('1 check-in').waitFor();
+  await app.failNextOperation('read');
+  await app.pressTab('Mood');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'mood-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'mood-loading');
+});
+
 test('mood check-in', async ({ app, page }) => {
   await openMoodSection(app, 'empty');
   await captureState(page, 'mood-empty');
@@ -75,9 +89,7 @@ test('mood check-in', async ({ app, page }) => {
   await app.enterText('Note', 'Third late finish this week.');
   await app.pressButton('Close');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await captureState(page, 'mood-unsaved', {
-    scrollTarget: app.findText('Check-ins'),
-  });
+  await captureState(page, 'mood-unsaved');
 
   await app.pressTab('Home');
   await captureState(page, 'mood-home-unsaved', {

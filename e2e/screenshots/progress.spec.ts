@@ -33,9 +33,13 @@ test('activity without records', async ({ app, page }) => {
   await captureState(page, 'progress-empty-cards', {
     scrollTarget: app.findText('Thought records'),
   });
+});
 
+test('activity that does not load', async ({ app, page }) => {
+  await app.openApp({ scenario: 'empty' });
+  await app.findControl('button', 'Pick a path').waitFor();
   await app.failNextOperation('read');
-  await app.pressTab('Mood');
+  await app.pressTab('Progress');
   await app.findText('That didn’t load').waitFor();
   await captureState(page, 'progress-failed');
 

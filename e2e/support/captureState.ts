@@ -8,8 +8,8 @@ const DEVICES = {
   phone: { width: 390, height: 844, insets: NOTCH_INSETS },
   small: { width: 320, height: 568, insets: STATUS_BAR_INSETS },
   tablet: { width: 820, height: 1180, insets: STATUS_BAR_INSETS },
-  // Just narrow enough for the one-column layouts that large text selects on a phone.
-  'large-text': { width: 349, height: 844, insets: NOTCH_INSETS },
+  // Just small enough for useIsCompact and useIsShortScreen, which large text sets on a phone.
+  'large-text': { width: 349, height: 739, insets: NOTCH_INSETS },
 };
 
 const QUIET_PERIOD_MS = 250;
