@@ -59,6 +59,11 @@ export interface MoodListItem extends Pick<
   excerpt: string;
 }
 
+/** Includes the tag that is typed but not yet added. */
+export function listFormTags({ tags, pendingTag }: MoodForm): string[] {
+  return deduplicateLabels([...tags, pendingTag]);
+}
+
 /** An edit keeps the `at` and `localDate` of `storedEntry`. */
 export function buildMoodEntry(
   id: string,
@@ -69,7 +74,7 @@ export function buildMoodEntry(
   return v.parse(moodEntrySchema, {
     id,
     mood: form.mood,
-    tags: deduplicateLabels([...form.tags, form.pendingTag]),
+    tags: listFormTags(form),
     note: trimToNull(form.note),
     at: storedEntry?.at ?? saveTime.timestamp,
     updatedAt: storedEntry ? saveTime.timestamp : null,

@@ -12,7 +12,8 @@ import { Sheet } from './Sheet';
 
 interface Props {
   title: string;
-  message: string;
+  /** Defaults to a warning that one record will be removed. */
+  message?: string;
   /** Defaults to "Delete". */
   confirmLabel?: string;
   /** Defaults to a message that nothing has changed. */
@@ -67,7 +68,7 @@ export function ConfirmSheet({
       leading={<IconTile icon="trash" accent="red" />}
       onClose={onClose}
     >
-      <AppText tone="secondary">{message}</AppText>
+      <AppText tone="secondary">{message ?? t('deleteWarning')}</AppText>
       {children}
       {confirmation.hasFailed && (
         <InlineError message={errorMessage} onRetry={confirmation.retry} />

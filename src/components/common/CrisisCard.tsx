@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingRight: SPACING.xs,
   },
-  collapsedTitle: { flexShrink: 1, paddingVertical: SPACING.xs },
+  // The title wraps beside the button while it has at least flexBasis.
+  collapsedTitle: { flexGrow: 1, flexBasis: 136, paddingVertical: SPACING.xs },
 });

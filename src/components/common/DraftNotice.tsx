@@ -16,7 +16,7 @@ interface Props {
 /** Says that an editor resumed a draft. It confirms a discard inline, so it works in a sheet too. */
 export function DraftNotice({ onDiscard }: Props): ReactNode {
   const { t } = useTranslation();
-  const { accents } = useTheme();
+  const { colors, accents } = useTheme();
   const [isConfirming, setIsConfirming] = useState(false);
   const discard = useAction(onDiscard);
 
@@ -26,35 +26,41 @@ export function DraftNotice({ onDiscard }: Props): ReactNode {
 
   const backgroundColor = accents[isConfirming ? 'red' : 'blue'].tint;
   return (
-    <View style={[layoutStyles.spacedRow, styles.notice, { backgroundColor }]}>
-      <AppText variant="label" aria-live="polite" style={styles.message}>
-        {t(isConfirming ? 'editorDraft.confirm' : 'editorDraft.resumed')}
-      </AppText>
-      {isConfirming ? (
-        // Keep takes the position of Discard, so a double tap discards nothing.
-        <View style={styles.choices}>
+    // Directly on a screen's glow, the tint leaves the buttons below 4.5:1.
+    <View style={[styles.base, { backgroundColor: colors.card }]}>
+      <View
+        style={[layoutStyles.spacedRow, styles.notice, { backgroundColor }]}
+      >
+        <AppText variant="label" aria-live="polite" style={styles.message}>
+          {t(isConfirming ? 'editorDraft.confirm' : 'editorDraft.resumed')}
+        </AppText>
+        {isConfirming ? (
+          // Keep takes the position of Discard, so a double tap discards nothing.
+          <View style={styles.choices}>
+            <TextButton
+              label={t('editorDraft.confirmDiscard')}
+              accent="red"
+              onPress={discard.run}
+            />
+            <TextButton
+              label={t('editorDraft.keep')}
+              onPress={() => setIsConfirming(false)}
+            />
+          </View>
+        ) : (
           <TextButton
-            label={t('editorDraft.confirmDiscard')}
-            accent="red"
-            onPress={discard.run}
+            label={t('editorDraft.discard')}
+            onPress={() => setIsConfirming(true)}
+            style={styles.trailing}
           />
-          <TextButton
-            label={t('editorDraft.keep')}
-            onPress={() => setIsConfirming(false)}
-          />
-        </View>
-      ) : (
-        <TextButton
-          label={t('editorDraft.discard')}
-          onPress={() => setIsConfirming(true)}
-          style={styles.trailing}
-        />
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  base: { borderRadius: RADII.field },
   notice: { paddingHorizontal: SPACING.lg, borderRadius: RADII.field },
   message: { flexShrink: 1, paddingVertical: SPACING.sm },
   choices: { flexDirection: 'row', gap: SPACING.lg, marginLeft: 'auto' },

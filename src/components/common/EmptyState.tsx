@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginBottom: SPACING.lg,
   },
-  message: { maxWidth: 330 },
+  message: { maxWidth: 300 },
   action: { marginTop: SPACING.md, maxWidth: '100%' },
 });

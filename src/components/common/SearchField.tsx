@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { RADII, SIZES, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { AppTextInput } from './AppTextInput';
@@ -20,6 +21,7 @@ interface Props {
 export function SearchField({ label, onSearch }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors, accents } = useTheme();
+  const isCompact = useIsCompact();
   const [query, setQuery] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   const scheduleSearch = useDebouncedCallback(onSearch, DEBOUNCE_MS);
@@ -36,7 +38,7 @@ export function SearchField({ label, onSearch }: Props): ReactNode {
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isCompact ? t('search.shortPlaceholder') : label}
         value={query}
         onChangeText={handleChange}
         onFocus={() => setIsFocused(true)}

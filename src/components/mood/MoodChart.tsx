@@ -13,7 +13,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { layoutStyles, SPACING } from '../../theme/layout';
 import { MoodFace } from '../art/MoodFace';
-import { ChartSurface } from '../progress/ChartSurface';
+import { ChartSurface } from '../common/ChartSurface';
 import { MoodChartCanvas } from './MoodChartCanvas';
 import { MoodChartTooltip } from './MoodChartTooltip';
 import { MoodDateAxis } from './MoodDateAxis';

@@ -5,6 +5,9 @@ import { RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 
+// Larger text would wrap and cover the range control.
+const MAX_TEXT_SCALE = 1.2;
+
 interface Props {
   text: string;
   /** The point's horizontal position, from 0 to 1. */
@@ -21,7 +24,13 @@ export function MoodChartTooltip({ text, position, bottom }: Props): ReactNode {
       {/* The spacers share the free width, so the text never leaves the chart. */}
       <View style={{ flexGrow: position }} />
       <View style={[styles.tooltip, { backgroundColor: colors.text }]}>
-        <AppText variant="caption" isCentered style={{ color: colors.card }}>
+        <AppText
+          testID="fixed-size-text"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          variant="caption"
+          isCentered
+          style={{ color: colors.card }}
+        >
           {text}
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK } from '../../domain/localDate';
 import type { MoodChartLayout } from '../../domain/moodChart';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { formatDate } from '../../locales/formatDate';
-import { ChartLabel } from '../progress/ChartLabel';
+import { ChartLabel } from '../common/ChartLabel';
 
 /** Labels each day of a week, or the start, middle and end of a longer range. */
 export function MoodDateAxis({

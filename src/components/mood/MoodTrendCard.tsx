@@ -13,7 +13,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { Statistic, StatisticRow } from '../progress/Statistic';
+import { Statistic, StatisticRow } from '../common/Statistic';
 import { MoodChart } from './MoodChart';
 import { MoodIllustration } from './MoodIllustration';
 

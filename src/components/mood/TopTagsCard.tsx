@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import type { TagCount } from '../../domain/moodTags';
 import { AppText } from '../common/AppText';
+import { BarRow } from '../common/BarRow';
+import { InsightCard } from '../common/InsightCard';
 import { ProgressBar } from '../common/ProgressBar';
-import { BarRow } from '../progress/BarRow';
-import { InsightCard } from '../progress/InsightCard';
 
 const MAX_INLINE_TAG_LENGTH = 10;
 

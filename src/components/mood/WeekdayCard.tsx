@@ -10,8 +10,8 @@ import { formatDate } from '../../locales/formatDate';
 import { applyOpacity } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
-import { ChartLabel } from '../progress/ChartLabel';
-import { InsightCard } from '../progress/InsightCard';
+import { ChartLabel } from '../common/ChartLabel';
+import { InsightCard } from '../common/InsightCard';
 
 const HEIGHT_PER_MOOD = 14;
 const EMPTY_BAR_HEIGHT = 6;

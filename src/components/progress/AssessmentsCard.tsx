@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import type { AssessmentResult } from '../../domain/assessment';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { InsightCard } from '../common/InsightCard';
 import { AssessmentRow } from './AssessmentRow';
 import { CardEmptyState } from './CardEmptyState';
-import { InsightCard } from './InsightCard';
 
 const VISIBLE_RESULT_COUNT = 3;
 

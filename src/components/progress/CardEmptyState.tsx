@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsCompact } from '../../hooks/useIsCompact';
 import type { AccentName } from '../../theme/colors';
 import { layoutStyles, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -25,10 +24,9 @@ export function CardEmptyState({
   actionLabel,
   onAction,
 }: Props): ReactNode {
-  const isCompact = useIsCompact();
   return (
     <View style={styles.stack}>
-      <View style={isCompact ? styles.stack : layoutStyles.row}>
+      <View style={layoutStyles.row}>
         <IconTile icon={icon} accent={accent} />
         <AppText variant="label" tone="secondary" style={layoutStyles.shrink}>
           {message}

@@ -5,7 +5,7 @@ import { listMonthStarts, type HeatMapCell } from '../../domain/heatMap';
 import { DAYS_PER_WEEK } from '../../domain/localDate';
 import { formatDate } from '../../locales/formatDate';
 import { layoutStyles } from '../../theme/layout';
-import { ChartLabel } from './ChartLabel';
+import { ChartLabel } from '../common/ChartLabel';
 
 const AXIS_SIZE = 18;
 

@@ -11,9 +11,9 @@ import {
 import { PATH_ACCENTS } from '../../theme/accents';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
+import { BarRow } from '../common/BarRow';
+import { InsightCard } from '../common/InsightCard';
 import { SegmentedBar } from '../common/ProgressBar';
-import { BarRow } from './BarRow';
-import { InsightCard } from './InsightCard';
 
 interface Props {
   completedSessions: CompletedSessions;

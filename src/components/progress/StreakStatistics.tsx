@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RECENT_DAY_COUNT, type StreakSummary } from '../../domain/activity';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { Icon } from '../common/Icon';
-import { Statistic, StatisticRow } from './Statistic';
+import { Statistic, StatisticRow } from '../common/Statistic';
 
 export function StreakStatistics({
   streak,

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { ThoughtRecordStatistics } from '../../domain/activityStatistics';
 import type { DistortionCounts, DistortionId } from '../../domain/distortion';
 import { AppText } from '../common/AppText';
+import { InsightCard } from '../common/InsightCard';
+import { Statistic, StatisticRow } from '../common/Statistic';
 import { CardEmptyState } from './CardEmptyState';
-import { InsightCard } from './InsightCard';
-import { Statistic, StatisticRow } from './Statistic';
 import { TopDistortions } from './TopDistortions';
 
 interface Props {

@@ -10,9 +10,9 @@ import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { DistortionGlyph } from '../art/DistortionGlyph';
 import { AppText } from '../common/AppText';
+import { BarRow } from '../common/BarRow';
 import { ProgressBar } from '../common/ProgressBar';
 import { DistortionName } from '../distortions/DistortionName';
-import { BarRow } from './BarRow';
 
 interface Props {
   counts: DistortionCounts;
@@ -21,7 +21,7 @@ interface Props {
 
 /** Each bar is the share of records that name the distortion. Renders nothing if none does. */
 export function TopDistortions({ counts, onOpen }: Props): ReactNode {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'common']);
   const { colors } = useTheme();
   const rankedDistortions = rankDistortions(counts);
   if (rankedDistortions.length === 0) return null;
@@ -37,7 +37,7 @@ export function TopDistortions({ counts, onOpen }: Props): ReactNode {
           <BarRow
             key={distortionId}
             label={<DistortionName name={name} variant="label" />}
-            valueText={t('number', { value: count })}
+            valueText={t('common:number', { value: count })}
             accessibilityLabel={t('thoughts.distortionCount', { name, count })}
             isStacked
             leading={<DistortionGlyph distortionId={distortionId} size={32} />}

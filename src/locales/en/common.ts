@@ -9,6 +9,7 @@ export const common = {
   loading: 'Loading',
   today: 'Today',
   yesterday: 'Yesterday',
+  number: '{{value, number}}',
   position: '{{position}} of {{total}}',
   quoted: '“{{text}}”',
   tabs: {
@@ -25,6 +26,7 @@ export const common = {
   },
   saveFailed: 'That didn’t save. What you wrote is still here.',
   changeFailed: 'That didn’t save. Nothing has changed.',
+  deleteWarning: 'It will be removed from this phone. There is no cloud copy.',
   deleteFailed: 'That wasn’t deleted. Nothing has changed.',
   characterLimit: {
     counter: '{{length, number}} of {{limit, number}}',
@@ -34,6 +36,7 @@ export const common = {
       '{{count, number}} characters over the {{limit, number}} limit. Shorten it to save.',
   },
   search: {
+    shortPlaceholder: 'Search',
     clear: 'Clear search',
     noResultsTitle: 'Nothing matches',
     noResultsMessage: 'Try fewer words, or only part of a word.',

@@ -26,8 +26,6 @@ export const journal = {
     saved: 'Entry saved',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
-    deleteMessage:
-      'It will be removed from this phone. There is no cloud copy.',
     deleted: 'Entry deleted',
   },
 } as const;

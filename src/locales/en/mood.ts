@@ -23,18 +23,17 @@ export const mood = {
     saved: 'Check-in saved',
     delete: 'Delete check-in',
     deleteTitle: 'Delete this check-in?',
-    deleteMessage:
-      'It will be removed from this phone. There is no cloud copy.',
     deleted: 'Check-in deleted',
   },
   tooFewEntries: {
     title: 'Your mood over time',
     first: 'Check in three times and your chart appears here.',
     remaining_one: 'One more check-in and your chart appears here.',
-    remaining_other: '{{count}} more check-ins and your chart appears here.',
+    remaining_other:
+      '{{count}} more check-ins and your chart appears\u00A0here.',
   },
   emptyRange: {
-    title: 'No check-ins in the last {{dayCount}} days',
+    title: 'No check-ins in the last\u00A0{{dayCount}}\u00A0days',
     message:
       'Your other check-ins are listed below. Add one whenever you like.',
   },

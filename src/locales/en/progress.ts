@@ -3,7 +3,6 @@ export const progress = {
   title: 'Progress',
   newCheckIn: 'New check-in',
   sections: { activity: 'Activity', mood: 'Mood' },
-  number: '{{value, number}}',
   noValue: '–',
   streak: {
     current: 'day streak',

@@ -106,7 +106,6 @@ export function JournalEditor(props: JournalEditorOptions): ReactNode {
       {isConfirmingDelete && (
         <ConfirmSheet
           title={t('editor.deleteTitle')}
-          message={t('editor.deleteMessage')}
           onConfirm={deleteEntry}
           onClose={() => setIsConfirmingDelete(false)}
         />

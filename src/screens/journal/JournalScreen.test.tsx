@@ -10,10 +10,11 @@ import {
 } from '../../../test/support';
 
 async function openJournal(entries) {
-  await renderApp({
+  const app = await renderApp({
     records: { journalEntries: entries.map(buildJournalEntry) },
   });
   await pressTab('Journal');
+  return app;
 }
 
 async function searchJournal(query) {
@@ -25,6 +26,16 @@ test('shows the empty state without entries', async () => {
   await openJournal([]);
 
   expect(screen.getByText('A page nobody else reads')).toBeVisible();
+});
+
+test('omits the empty state below an unsaved entry', async () => {
+  await openJournal([]);
+  await pressButton('New entry');
+  await enterText('Entry', 'Unfinished');
+  await pressButton('Close');
+
+  expect(screen.getByText('Unsaved')).toBeVisible();
+  expect(screen.queryByText('A page nobody else reads')).toBeNull();
 });
 
 test('shows the loading state, not the empty state, during the first read', async () => {
@@ -76,4 +87,14 @@ test('shows a retry, not the empty state, after a failed read', async () => {
 
   await pressButton('Try again');
   expect(screen.getByText('Walked to work.')).toBeVisible();
+});
+
+test('shows a retry, not an empty editor, when an entry fails to load', async () => {
+  const app = await openJournal([{ body: 'Old text' }]);
+  app.database.failOnce(/FROM journal_entries WHERE id/);
+  await pressButton(/Old text/);
+  expect(screen.queryByLabelText('Entry')).toBeNull();
+
+  await pressButton('Try again');
+  expect(screen.getByLabelText('Entry')).toHaveDisplayValue('Old text');
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
-import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { NoResultsState } from '../../components/common/NoResultsState';
 import { PagedList } from '../../components/common/PagedList';
@@ -12,7 +11,6 @@ import { SearchField } from '../../components/common/SearchField';
 import { TitleHeader } from '../../components/common/TitleHeader';
 import { DailyPromptCard } from '../../components/journal/DailyPromptCard';
 import { JournalEntryCard } from '../../components/journal/JournalEntryCard';
-import { JournalIllustration } from '../../components/journal/JournalIllustration';
 import { getDailyJournalPrompt } from '../../content/journalPromptCatalogue';
 import type { JournalListItem } from '../../domain/journalEntry';
 import { useDateLabels } from '../../hooks/useDateLabels';
@@ -21,6 +19,7 @@ import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useSearchJournalInfiniteQuery } from '../../store/journalApi';
 import { SPACING } from '../../theme/layout';
+import { NoEntriesState } from './NoEntriesState';
 import { UnsavedJournalEntries } from './UnsavedJournalEntries';
 
 function getYearMonth(entry: JournalListItem | undefined): string | undefined {
@@ -101,13 +100,7 @@ export function JournalScreen({
           isSearching ? (
             <NoResultsState onClearSearch={search.clearQuery} />
           ) : (
-            <EmptyState
-              illustration={<JournalIllustration />}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              actionLabel={t('empty.action')}
-              onAction={startEntry}
-            />
+            <NoEntriesState onWrite={startEntry} />
           )
         }
       />

@@ -31,7 +31,6 @@ export function MoodEditor(props: MoodEditorOptions): ReactNode {
     return (
       <ConfirmSheet
         title={t('editor.deleteTitle')}
-        message={t('editor.deleteMessage')}
         onConfirm={deleteEntry}
         onClose={() => setIsConfirmingDelete(false)}
       />

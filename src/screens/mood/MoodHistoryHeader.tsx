@@ -6,6 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { InlineError } from '../../components/common/InlineError';
 import { MoodEntryCard } from '../../components/mood/MoodEntryCard';
 import { createExcerpt } from '../../domain/excerpt';
+import { listFormTags } from '../../domain/moodEntry';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useListMoodDraftsQuery } from '../../store/moodApi';
 import { SPACING } from '../../theme/layout';
@@ -39,7 +40,7 @@ export function MoodHistoryHeader({ hasEntries, onOpen }: Props): ReactNode {
           entry={{
             id: recordId,
             mood: form.mood,
-            tags: form.tags,
+            tags: listFormTags(form),
             excerpt: createExcerpt(form.note),
             at: updatedAt,
             localDate: localiseTimestamp(updatedAt).date,

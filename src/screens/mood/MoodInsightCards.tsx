@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
-import { MoodIllustration } from '../../components/mood/MoodIllustration';
 import { MoodTrendCard } from '../../components/mood/MoodTrendCard';
 import { TopTagsCard } from '../../components/mood/TopTagsCard';
 import { WeekdayCard } from '../../components/mood/WeekdayCard';
@@ -16,6 +12,7 @@ import {
 } from '../../domain/moodInsights';
 import { rankTags } from '../../domain/moodTags';
 import { useServices } from '../../hooks/useServices';
+import { TooFewCheckInsCard } from './TooFewCheckInsCard';
 
 interface Props {
   insights: MoodInsights;
@@ -25,25 +22,14 @@ interface Props {
 
 export function MoodInsightCards(props: Props): ReactNode {
   const { range, totalEntryCount, days, tagCounts } = props.insights;
-  const { t } = useTranslation('mood');
   const { deviceLocale } = useServices();
-  const missingCount = MIN_INSIGHT_ENTRY_COUNT - totalEntryCount;
 
-  if (missingCount > 0) {
+  if (totalEntryCount < MIN_INSIGHT_ENTRY_COUNT) {
     return (
-      <Card>
-        <EmptyState
-          illustration={<MoodIllustration />}
-          title={t('tooFewEntries.title')}
-          message={
-            totalEntryCount === 0
-              ? t('tooFewEntries.first')
-              : t('tooFewEntries.remaining', { count: missingCount })
-          }
-          actionLabel={t('checkIn')}
-          onAction={props.onCheckIn}
-        />
-      </Card>
+      <TooFewCheckInsCard
+        entryCount={totalEntryCount}
+        onCheckIn={props.onCheckIn}
+      />
     );
   }
 

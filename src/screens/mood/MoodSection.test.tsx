@@ -112,6 +112,38 @@ describe('history', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Double shift');
   });
 
+  test('autosaves an edit while its delete confirmation is open', async () => {
+    const app = await openMoodSection();
+    await pressButton(/Long shift/);
+    await enterText('Note', 'Double shift');
+    await pressButton('Delete check-in');
+    await waitUntilIdle();
+    await app.restartApp();
+    await pressButton('Finish your unsaved check-in');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Double shift');
+  });
+
+  test('shows a retry, not the empty state, after a failed read', async () => {
+    const app = await renderApp();
+    app.database.failOnce(/SELECT sortKey, .* FROM mood_entries/);
+    await openProgress('Mood');
+    expect(screen.queryByText('Your mood over time')).toBeNull();
+
+    await pressButton('Try again');
+    expect(screen.getByText('Your mood over time')).toBeVisible();
+  });
+
+  test('omits the action of the empty state above an unsaved check-in', async () => {
+    await openMoodSection([]);
+    await pressButton('Check in');
+    await pressRadio('Good');
+    await pressButton('Close');
+
+    expect(screen.getByText(/^Check in three times/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+  });
+
   test('lists an unsaved check-in first', async () => {
     await openMoodSection([{ note: 'Saved note' }]);
     await pressButton('New check-in');

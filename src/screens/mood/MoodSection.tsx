@@ -7,6 +7,7 @@ import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { MoodEntryCard } from '../../components/mood/MoodEntryCard';
 import { MOOD_RANGES, type MoodRangeLength } from '../../domain/moodInsights';
 import { useToday } from '../../hooks/useToday';
+import { combineQueries } from '../../store/combineQueries';
 import {
   useGetMoodInsightsQuery,
   useListMoodHistoryInfiniteQuery,
@@ -23,15 +24,18 @@ interface Props {
 export function MoodSection({ onOpenCheckIn }: Props): ReactNode {
   const endDate = useToday();
   const [dayCount, setDayCount] = useState<MoodRangeLength>(MOOD_RANGES[0]);
-  // While another range loads, `data` holds the previous one, so the list does not jump.
-  const {
-    data: insights,
-    isError,
-    refetch,
-  } = useGetMoodInsightsQuery({ endDate, dayCount });
   const historyQuery = useListMoodHistoryInfiniteQuery();
+  const { data, isError, refetch } = combineQueries({
+    // While another range loads, `data` holds the previous one, so the list does not jump.
+    insights: useGetMoodInsightsQuery({ endDate, dayCount }),
+    history: {
+      ...historyQuery,
+      // The list reports a failed later page in its footer.
+      isError: historyQuery.isError && !historyQuery.isFetchNextPageError,
+    },
+  });
 
-  if (isError || !insights) {
+  if (isError || !data) {
     return (
       <ScreenScrollView>
         {isError ? <ErrorState onRetry={refetch} /> : <LoadingState />}
@@ -48,12 +52,12 @@ export function MoodSection({ onOpenCheckIn }: Props): ReactNode {
       header={
         <>
           <MoodInsightCards
-            insights={insights}
+            insights={data.insights}
             onChangeRange={setDayCount}
             onCheckIn={() => onOpenCheckIn({})}
           />
           <MoodHistoryHeader
-            hasEntries={insights.totalEntryCount > 0}
+            hasEntries={data.insights.totalEntryCount > 0}
             onOpen={onOpenCheckIn}
           />
         </>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChartSurface } from '../../components/common/ChartSurface';
 import { InlineError } from '../../components/common/InlineError';
-import { ChartSurface } from '../../components/progress/ChartSurface';
 import { DaySummary } from '../../components/progress/DaySummary';
 import { HeatMapAxes } from '../../components/progress/HeatMapAxes';
 import { HeatMapCanvas } from '../../components/progress/HeatMapCanvas';

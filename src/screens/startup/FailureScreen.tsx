@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LandscapeHero } from '../../components/art/LandscapeHero';
 import { LANDSCAPES } from '../../components/art/landscapeShapes';
+import { LandscapeStatusBar } from '../../components/art/LandscapeStatusBar';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
@@ -42,6 +43,7 @@ export function FailureScreen({ cause, onRetry }: Props): ReactNode {
             </AppText>
           </View>
         </ScreenScrollView>
+        <LandscapeStatusBar pathId="direction" />
       </ScreenFrame>
     </ColorSchemeContext>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layoutStyles, SPACING } from '../../theme/layout';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 interface Props {
   value: number | string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** A large figure above its label. Lay several out with `StatisticRow`. */
 export function Statistic({ value, label, leading }: Props): ReactNode {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation();
   const text = typeof value === 'number' ? t('number', { value }) : value;
   return (
     <View

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../common/Card';
-import { SectionHeading } from '../common/SectionHeading';
+import { Card } from './Card';
+import { SectionHeading } from './SectionHeading';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 
-import { AppText, type Tone } from '../common/AppText';
+import { AppText, type Tone } from './AppText';
 
 interface Props {
   tone?: Tone;

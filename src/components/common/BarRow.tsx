@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { layoutStyles, SIZES, SPACING } from '../../theme/layout';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string | ReactElement;
