@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Distortion } from '../../domain/distortion';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { layoutStyles, RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { DistortionGlyph } from '../art/DistortionGlyph';
@@ -16,12 +17,23 @@ interface Props {
   onToggle: () => void;
 }
 
+const GLYPH_SIZE = 36;
+
+/** In the compact layout a selected option's tick replaces its glyph, so that the name fits. */
 export function DistortionOption({
   distortion,
   isSelected,
   onToggle,
 }: Props): ReactNode {
   const { accents } = useTheme();
+  const isCompact = useIsCompact();
+  const checkbox = (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={26}
+      tone={isSelected ? 'blue' : 'secondary'}
+    />
+  );
   return (
     <Touchable
       role="checkbox"
@@ -36,18 +48,23 @@ export function DistortionOption({
         isSelected && { backgroundColor: accents.blue.tint },
       ]}
     >
-      <DistortionGlyph distortionId={distortion.id} size={36} />
+      <View style={styles.leading}>
+        {isCompact && isSelected ? (
+          checkbox
+        ) : (
+          <DistortionGlyph distortionId={distortion.id} size={GLYPH_SIZE} />
+        )}
+      </View>
       <View style={layoutStyles.fill}>
-        <DistortionName name={distortion.name} variant="bodySemibold" />
+        <DistortionName
+          name={distortion.name}
+          variant={isCompact ? 'labelSemibold' : 'bodySemibold'}
+        />
         <AppText variant="label" tone="secondary">
           {distortion.summary}
         </AppText>
       </View>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        tone={isSelected ? 'blue' : 'secondary'}
-      />
+      {!isCompact && checkbox}
     </Touchable>
   );
 }
@@ -58,4 +75,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: RADII.field,
   },
+  leading: { width: GLYPH_SIZE, alignItems: 'center' },
 });

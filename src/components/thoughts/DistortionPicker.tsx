@@ -32,7 +32,17 @@ export function DistortionPicker({
   }
 
   return (
-    <Sheet title={t('picker.title')} onClose={onClose}>
+    <Sheet
+      title={t('picker.title')}
+      footer={
+        <Button
+          label={t('picker.confirm', { count: selectedIds.length })}
+          variant={selectedIds.length > 0 ? 'primary' : 'secondary'}
+          onPress={onClose}
+        />
+      }
+      onClose={onClose}
+    >
       <View style={styles.options}>
         {DISTORTIONS.map(distortion => (
           <DistortionOption
@@ -43,11 +53,6 @@ export function DistortionPicker({
           />
         ))}
       </View>
-      <Button
-        label={t('picker.confirm', { count: selectedIds.length })}
-        variant={selectedIds.length > 0 ? 'primary' : 'secondary'}
-        onPress={onClose}
-      />
     </Sheet>
   );
 }
