@@ -14,23 +14,23 @@ import { DURATIONS, layoutStyles, RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 
-/** A bar that settles from `before` to `after`, over a faint one that stays at `before`. */
+/** A bar that animates from `before` to `after`, over a translucent one that stays at `before`. */
 export function IntensityBar({ emotion }: { emotion: Emotion }): ReactNode {
   const { name, before, after } = emotion;
   const latestIntensity = after ?? before;
   const { t } = useTranslation('thoughts');
   const { colors, accents } = useTheme();
   const fillColor = accents.blue.text;
-  const faintColor = applyOpacity(fillColor, 0.28);
+  const beforeColor = applyOpacity(fillColor, 0.28);
   const percentage = useSharedValue(before);
   const widthStyle = useAnimatedStyle(() => ({
     width: `${percentage.get()}%`,
   }));
 
   useEffect(() => {
-    const settle = withTiming(latestIntensity, { duration: DURATIONS.long });
+    const animation = withTiming(latestIntensity, { duration: DURATIONS.long });
     // The delay lets the screen's transition end first.
-    percentage.set(withDelay(DURATIONS.long, settle));
+    percentage.set(withDelay(DURATIONS.long, animation));
   }, [percentage, latestIntensity]);
 
   return (
@@ -55,7 +55,7 @@ export function IntensityBar({ emotion }: { emotion: Emotion }): ReactNode {
         <View
           style={[
             styles.bar,
-            { width: `${before}%`, backgroundColor: faintColor },
+            { width: `${before}%`, backgroundColor: beforeColor },
           ]}
         />
         <Animated.View

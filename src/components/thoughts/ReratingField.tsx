@@ -18,7 +18,7 @@ interface Props {
   onChange: (emotions: Emotion[]) => void;
 }
 
-/** Sets the `after` of each emotion. While it is unset, its slider rests at `before`. */
+/** Sets the `after` of each emotion. While it is unset, its slider shows `before`. */
 export function ReratingField({ emotions, onChange }: Props): ReactNode {
   const { t } = useTranslation('thoughts');
   const { colors } = useTheme();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ThoughtRecord } from '../../domain/thoughtRecord';
@@ -15,8 +14,7 @@ export function SituationHeading({
 }: {
   record: ThoughtRecord;
 }): ReactNode {
-  const { status, situation, localDate, createdAt } = record;
-  const { t } = useTranslation('thoughts');
+  const { situation, localDate, createdAt } = record;
   const { formatDateAndTime, localiseTimestamp } = useDateLabels();
   const date = formatDateAndTime(
     localDate ?? localiseTimestamp(createdAt).date,
@@ -25,7 +23,7 @@ export function SituationHeading({
   return (
     <View style={styles.heading}>
       <AppText variant="overline" tone="secondary">
-        {status === 'draft' ? t('detail.draftDate', { date }) : date}
+        {date}
       </AppText>
       <AppText
         role="heading"

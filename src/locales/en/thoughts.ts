@@ -85,8 +85,6 @@ export const thoughts = {
   },
   detail: {
     edit: 'Edit record',
-    draftDate: 'Draft · {{date}}',
-    resumeDraft: 'Pick it up',
     shiftedTitle: 'What shifted',
     feltTitle: 'How it felt',
     changeNotes: {

@@ -8,7 +8,7 @@ import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 
-/** Shown when a link or a screen lower in the stack refers to a deleted record. */
+/** Shown when a screen lower in the stack refers to a deleted record. */
 export function MissingRecordScreen(): ReactNode {
   const { t } = useTranslation('thoughts');
   const navigation = useNavigation();

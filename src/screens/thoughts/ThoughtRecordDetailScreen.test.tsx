@@ -60,14 +60,21 @@ describe('editing', () => {
     expect(screen.queryByText('Save as draft')).toBeNull();
   });
 
-  test('returns to the same detail screen, which shows the change', async () => {
+  test('shows the saved change', async () => {
     await openRecord();
     await pressButton('Edit record');
     await enterText('Balanced thought', 'It was a small change.');
     await pressButton('Save');
-    expect(screen.getByText('“It was a small change.”')).toBeVisible();
 
+    expect(screen.getByText('“It was a small change.”')).toBeVisible();
+  });
+
+  test('adds no second detail screen to the stack on save', async () => {
+    await openRecord();
+    await pressButton('Edit record');
+    await pressButton('Save');
     await pressButton('Back');
+
     expect(screen.getByLabelText('Search your records')).toBeVisible();
   });
 });

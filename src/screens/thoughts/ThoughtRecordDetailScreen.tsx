@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { PendingScreen } from '../../components/common/PendingScreen';
@@ -21,6 +20,7 @@ import {
 import { layoutStyles } from '../../theme/layout';
 import { MissingRecordScreen } from './MissingRecordScreen';
 
+/** Shows a complete record. A draft opens in the editor instead. */
 export function ThoughtRecordDetailScreen({
   navigation,
   route,
@@ -56,11 +56,6 @@ export function ThoughtRecordDetailScreen({
           />
           <DeleteRecordButton onDelete={deleteRecord} />
         </NavigationHeader>
-      }
-      footer={
-        record.status === 'draft' && (
-          <Button label={t('detail.resumeDraft')} onPress={openEditor} />
-        )
       }
     >
       <ScreenScrollView>

@@ -158,7 +158,7 @@ describe('autosave', () => {
     expect(screen.queryByText('Unsaved')).toBeNull();
   });
 
-  test('leaves no unsaved item after a refused empty form', async () => {
+  test('leaves no unsaved item after an empty form fails validation', async () => {
     await openNewRecord();
     await pressButton('Complete');
     await pressButton('Close');

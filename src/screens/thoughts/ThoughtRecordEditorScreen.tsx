@@ -39,7 +39,7 @@ export function ThoughtRecordEditorScreen({
       editorState={query.currentData}
       initialDistortionId={distortionId}
       onSaved={handleSaved}
-      onDeleted={() => navigation.pop(isOpenedFromDetail() ? 2 : 1)}
+      onDeleted={navigation.goBack}
       onDiscarded={reopenEditor}
     />
   );

@@ -5,7 +5,7 @@ import type { ThoughtRecordForm } from '../../domain/thoughtRecord';
 import type { ValidatedFieldName } from '../../domain/thoughtRecordForm';
 import { useLimitError } from '../../hooks/useLimitError';
 
-/** Returns `getErrorMessage`, which words the error of a field that failed validation. */
+/** Returns `getErrorMessage`, which gives the message for a field that failed validation. */
 export function useFieldErrorMessage(): (
   name: ValidatedFieldName,
   form: ThoughtRecordForm
