@@ -7,6 +7,11 @@ async function writeThought(app) {
   await app.enterText('Automatic thought', 'He thinks I’m useless.');
 }
 
+async function toggleNoChange(app) {
+  await app.findControl('checkbox', 'Angry: no change').click();
+  await app.findControl('checkbox', 'Ashamed: no change').click();
+}
+
 async function saveChanges(app) {
   await app.pressButton('Save');
   await app.findText('Record saved').waitFor();
@@ -51,7 +56,9 @@ test('thought record drafts', async ({ app, page }) => {
 
   await app.enterText('Situation', 'A long day. '.repeat(2_100));
   await app.pressButton('Complete');
-  await captureState(page, 'thoughts-editor-too-long');
+  await captureState(page, 'thoughts-editor-too-long', {
+    scrollTarget: app.findText(/characters over/),
+  });
 
   await writeThought(app);
   await app.pressButton('More emotions');
@@ -75,6 +82,10 @@ test('thought record drafts', async ({ app, page }) => {
   await app.findText('Draft saved').waitFor({ state: 'hidden' });
   await app.waitForSheet();
   await captureState(page, 'thoughts-delete');
+
+  await app.failNextOperation('write');
+  await app.pressButton('Delete');
+  await captureState(page, 'thoughts-delete-failed');
 });
 
 test('complete thought record', async ({ app, page }) => {
@@ -121,15 +132,44 @@ test('complete thought record', async ({ app, page }) => {
 
   const scrollTarget = app.findText('How it felt');
   await app.pressButton('Edit record');
-  await app.findControl('checkbox', 'Angry: no change').click();
-  await app.findControl('checkbox', 'Ashamed: no change').click();
+  await toggleNoChange(app);
   await saveChanges(app);
   await captureState(page, 'thoughts-detail-unchanged', { scrollTarget });
+
+  await app.pressButton('Edit record');
+  await toggleNoChange(app);
+  await saveChanges(app);
+  await captureState(page, 'thoughts-detail-unrated', { scrollTarget });
 
   await app.pressButton('Edit record');
   await setSlider(page, 'Ashamed now', 70);
   await saveChanges(app);
   await captureState(page, 'thoughts-detail-increased', { scrollTarget });
+});
+
+test('pending thought record reads', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressTab('Thoughts');
+  const completeRecord = app.findControl('button', /He changed three slides/);
+  const draftRecord = app.findControl('button', /further along by forty/);
+  await completeRecord.waitFor();
+
+  await app.failNextOperation('read');
+  await completeRecord.click();
+  await captureState(page, 'thoughts-detail-failed');
+
+  await app.pressButton('Back');
+  await app.failNextOperation('read');
+  await draftRecord.click();
+  await captureState(page, 'thoughts-editor-read-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'thoughts-editor-loading');
+
+  await app.pressButton('Close');
+  await completeRecord.click();
+  await captureState(page, 'thoughts-detail-loading');
 });
 
 test('deleted thought record', async ({ app, page }) => {
