@@ -15,7 +15,7 @@ export const DISTORTION_IDS = [
 
 export type DistortionId = (typeof DISTORTION_IDS)[number];
 
-/** A thought whose telling words are enclosed in square brackets. */
+/** A thought whose distorted words are enclosed in square brackets. */
 type MarkedThought = string;
 
 export interface WorkedExample {

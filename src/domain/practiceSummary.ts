@@ -26,18 +26,19 @@ function listMisses(
   questions: readonly ClassifiedItem[],
   answers: readonly PracticeAnswer[]
 ): PracticeMiss[] {
-  const missesByPage = new Map<DistortionId, PracticeMiss>();
+  const missesById = new Map<DistortionId, PracticeMiss>();
   for (const { id, correctAnswerId } of questions) {
     const answer = answers.find(({ itemId }) => itemId === id);
     if (!answer || answer.isCorrect) continue;
     const { answerId } = answer;
-    const distortionId = [correctAnswerId, answerId].find(
-      candidate => candidate !== 'undistorted'
-    );
-    if (!distortionId || missesByPage.has(distortionId)) continue;
-    missesByPage.set(distortionId, { distortionId, correctAnswerId, answerId });
+    const distortionId =
+      correctAnswerId === 'undistorted' ? answerId : correctAnswerId;
+    if (distortionId === 'undistorted' || missesById.has(distortionId)) {
+      continue;
+    }
+    missesById.set(distortionId, { distortionId, correctAnswerId, answerId });
   }
-  return [...missesByPage.values()];
+  return [...missesById.values()];
 }
 
 export function summariseRound(

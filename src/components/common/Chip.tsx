@@ -15,7 +15,7 @@ interface Props {
   leading?: ReactNode;
   /** Makes a pressable chip a checkbox. */
   isSelected?: boolean;
-  onPress?: () => void;
+  onPress?: (() => void) | undefined;
   /** Replaces the text element that shows `label`. */
   children?: ReactNode;
 }

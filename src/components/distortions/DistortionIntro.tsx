@@ -12,8 +12,8 @@ import { Card } from '../common/Card';
 import { DistortionName } from './DistortionName';
 import { MarkedThought } from './MarkedThought';
 
-// Too wide for the compact layout at the size of a title.
-const LONG_WORD = /\S{12,}/;
+// A word of this length is too wide at the size of a title.
+const LONG_WORD = /\w{13,}/;
 
 export function DistortionIntro({
   distortion,
@@ -23,10 +23,13 @@ export function DistortionIntro({
   const { t } = useTranslation('distortions');
   const isCompact = useIsCompact();
   const accent = DISTORTION_ACCENTS[distortion.id];
+  const hasLongWord = LONG_WORD.test(distortion.name);
   return (
     <>
-      <View style={[layoutStyles.spacedRow, styles.header]}>
-        <View style={layoutStyles.shrink}>
+      <View
+        style={[styles.header, isCompact ? styles.stacked : layoutStyles.row]}
+      >
+        <View style={!isCompact && layoutStyles.fill}>
           <AppText variant="overline" tone={accent}>
             {t('overline', {
               position: DISTORTION_IDS.indexOf(distortion.id) + 1,
@@ -36,9 +39,8 @@ export function DistortionIntro({
           <DistortionName
             role="heading"
             name={distortion.name}
-            variant={
-              isCompact && LONG_WORD.test(distortion.name) ? 'heading' : 'title'
-            }
+            variant={isCompact && hasLongWord ? 'heading' : 'title'}
+            style={!isCompact && hasLongWord && styles.longName}
           />
           <AppText
             variant={isCompact ? 'quoteSmall' : 'quote'}
@@ -49,7 +51,7 @@ export function DistortionIntro({
         </View>
         <DistortionGlyph
           distortionId={distortion.id}
-          size={isCompact ? 64 : 88}
+          size={isCompact ? 64 : 76}
         />
       </View>
       <AppText>{distortion.definition}</AppText>
@@ -65,10 +67,8 @@ export function DistortionIntro({
 }
 
 const styles = StyleSheet.create({
-  // The glyph moves above a name that leaves no room beside it.
-  header: {
-    flexWrap: 'wrap-reverse',
-    rowGap: SPACING.sm,
-    marginBottom: SPACING.xs,
-  },
+  header: { marginBottom: SPACING.xs },
+  // Reversed so that the glyph is above the name.
+  stacked: { flexDirection: 'column-reverse', gap: SPACING.sm },
+  longName: { fontSize: 25, lineHeight: 32 },
 });

@@ -25,38 +25,26 @@ export function DistortionLinkCard({
   onPress,
 }: Props): ReactNode {
   const isCompact = useIsCompact();
-  const glyph = <DistortionGlyph distortionId={id} size={44} />;
-  const chevron = <Icon name="chevron-forward" size={18} tone="secondary" />;
   return (
     <Card aria-label={`${overline}: ${name}. ${description}`} onPress={onPress}>
       <View style={layoutStyles.row}>
-        {isCompact && glyph}
-        <AppText
-          variant="overline"
-          tone={DISTORTION_ACCENTS[id]}
-          style={layoutStyles.fill}
-        >
-          {overline}
-        </AppText>
-        {isCompact && chevron}
-      </View>
-      <View style={layoutStyles.row}>
-        {!isCompact && glyph}
-        <View style={styles.text}>
-          <DistortionName
-            name={name}
-            variant={isCompact ? 'bodySemibold' : 'subheading'}
-          />
-          <AppText variant="label" tone="secondary">
-            {description}
+        <DistortionGlyph distortionId={id} size={40} />
+        <View style={styles.heading}>
+          <AppText variant="overline" tone={DISTORTION_ACCENTS[id]}>
+            {overline}
           </AppText>
+          {!isCompact && <DistortionName name={name} variant="subheading" />}
         </View>
-        {!isCompact && chevron}
+        <Icon name="chevron-forward" size={18} tone="secondary" />
       </View>
+      {isCompact && <DistortionName name={name} variant="labelSemibold" />}
+      <AppText variant="label" tone="secondary">
+        {description}
+      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 2 },
+  heading: { flex: 1, gap: 2 },
 });

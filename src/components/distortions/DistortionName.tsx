@@ -8,9 +8,9 @@ interface Props extends ComponentProps<typeof AppText> {
 
 const ZERO_WIDTH_SPACE = '\u200B';
 
-/** Wraps `name` at a space or a slash. A single word shrinks to fit instead of breaking. */
+/** Wraps `name` at a space, slash or hyphen. A single word shrinks to fit instead of breaking. */
 export function DistortionName({ name, ...textProps }: Props): ReactNode {
-  const isSingleWord = !/[ /]/.test(name);
+  const isSingleWord = !/[ /-]/.test(name);
   return (
     <AppText
       adjustsFontSizeToFit={isSingleWord}

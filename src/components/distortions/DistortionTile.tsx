@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DISTORTION_IDS, type Distortion } from '../../domain/distortion';
+import type { Distortion } from '../../domain/distortion';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { DISTORTION_ACCENTS } from '../../theme/accents';
 import { SPACING } from '../../theme/layout';
@@ -17,6 +17,9 @@ interface Props {
   onPress: () => void;
 }
 
+// In a narrower window, "Overgeneralisation" at full size overflows its column.
+const MIN_FULL_SIZE_WIDTH = 390;
+
 /** A cell of a wrapping row: two to a line, or one in the compact layout. */
 export function DistortionTile({
   distortion: { id, name, summary },
@@ -25,24 +28,21 @@ export function DistortionTile({
 }: Props): ReactNode {
   const { t } = useTranslation('distortions');
   const isCompact = useIsCompact();
-  const isSecondColumn = DISTORTION_IDS.indexOf(id) % 2 === 1;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = !isCompact && width / fontScale < MIN_FULL_SIZE_WIDTH;
   return (
     <Card
       glowAccent={DISTORTION_ACCENTS[id]}
       onPress={onPress}
-      style={[
-        styles.tile,
-        isCompact ? styles.fullWidth : styles.halfWidth,
-        isSecondColumn && styles.secondColumn,
-      ]}
+      style={[styles.tile, isCompact ? styles.fullWidth : styles.halfWidth]}
     >
       <View style={styles.text}>
         <DistortionName
           name={name}
           variant={isCompact ? 'heading' : 'tileHeading'}
-          style={styles.name}
+          style={[styles.name, isNarrow && styles.narrowName]}
         />
-        <AppText variant="label" tone="secondary">
+        <AppText variant={isNarrow ? 'caption' : 'label'} tone="secondary">
           {summary}
         </AppText>
       </View>
@@ -67,10 +67,9 @@ const styles = StyleSheet.create({
   },
   halfWidth: { flexBasis: '36%', flexGrow: 1 },
   fullWidth: { width: '100%' },
-  // Fits the longest name that cannot wrap, "Overgeneralisation".
-  secondColumn: { minWidth: 171 },
   text: { flexGrow: 1, gap: 2 },
   name: { letterSpacing: -0.3 },
+  narrowName: { fontSize: 14 },
   glyphRow: { flexDirection: 'row' },
   count: { flex: 1, padding: SPACING.xs, textAlign: 'right' },
 });

@@ -1,33 +1,17 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layoutStyles, SPACING } from '../../theme/layout';
-import { AppText } from '../common/AppText';
+import { SPACING } from '../../theme/layout';
+import { SectionHeading } from '../common/SectionHeading';
 
-interface Props {
-  title: string;
-  /** Short text at the trailing edge of the title. */
-  note?: string;
+interface Props extends ComponentProps<typeof SectionHeading> {
   children: ReactNode;
 }
 
-export function PageSection({ title, note, children }: Props): ReactNode {
+export function PageSection({ children, ...headingProps }: Props): ReactNode {
   return (
     <View style={styles.section}>
-      <View style={layoutStyles.spacedRow}>
-        <AppText
-          role="heading"
-          variant="subheading"
-          style={layoutStyles.shrink}
-        >
-          {title}
-        </AppText>
-        {note !== undefined && (
-          <AppText variant="label" tone="secondary">
-            {note}
-          </AppText>
-        )}
-      </View>
+      <SectionHeading {...headingProps} />
       {children}
     </View>
   );

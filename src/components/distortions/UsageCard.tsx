@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { layoutStyles } from '../../theme/layout';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { ProgressBar } from '../common/ProgressBar';
+import { FractionCard } from './FractionCard';
 
 interface Props {
   /** The number of records that have the distortion. */
@@ -28,21 +24,12 @@ export function UsageCard({
   }
 
   return (
-    <Card>
-      <AppText variant="overline" tone="green">
-        {t('usage.overline')}
-      </AppText>
-      <AppText variant="bodySemibold">{describeUsage()}</AppText>
-      {usedCount > 0 && (
-        <View style={layoutStyles.row}>
-          <ProgressBar fraction={usedCount / recordCount} accent="green" />
-        </View>
-      )}
-      {!hasBalancedThoughts && (
-        <AppText variant="label" tone="secondary">
-          {t('usage.hint')}
-        </AppText>
-      )}
-    </Card>
+    <FractionCard
+      overline={t('usage.overline')}
+      summary={describeUsage()}
+      fraction={recordCount === 0 ? 0 : usedCount / recordCount}
+      note={hasBalancedThoughts ? null : t('usage.hint')}
+      accent="green"
+    />
   );
 }

@@ -19,12 +19,14 @@ export function WorkedExampleCard({ example, accent }: Props): ReactNode {
   const { t } = useTranslation('distortions');
   const { accents } = useTheme();
   return (
-    <Card style={styles.card}>
+    <Card style={styles.growing}>
       <AppText variant="overline" tone="secondary">
         {example.area}
       </AppText>
       <AppText tone="secondary">{example.situation}</AppText>
-      <MarkedThought thought={example.thought} accent={accent} />
+      <View style={styles.growing}>
+        <MarkedThought thought={example.thought} accent={accent} />
+      </View>
       <View style={[styles.balanced, { backgroundColor: accents.green.tint }]}>
         <AppText variant="overline" tone="green">
           {t('examples.balanced')}
@@ -36,9 +38,9 @@ export function WorkedExampleCard({ example, accent }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  // Every card takes the height of the tallest example.
+  growing: { flexGrow: 1 },
   balanced: {
-    flexGrow: 1,
     gap: SPACING.xs,
     marginTop: SPACING.xs,
     padding: SPACING.md,

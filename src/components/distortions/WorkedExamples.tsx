@@ -43,7 +43,7 @@ export function WorkedExamples({ examples, accent }: Props): ReactNode {
   return (
     <PageSection
       title={t('examples.title')}
-      note={t('common:position', { position: pageIndex + 1, total })}
+      caption={t('common:position', { position: pageIndex + 1, total })}
     >
       <View onLayout={handleLayout} style={styles.viewport}>
         <ScrollView

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/layout';
 import { Chip, ChipGroup } from '../common/Chip';
 import { FieldLabel } from '../common/FieldLabel';
 import { Icon } from '../common/Icon';
-import { DistortionChip } from './DistortionChip';
+import { DistortionChip } from '../distortions/DistortionChip';
 import { DistortionPicker } from './DistortionPicker';
 
 interface Props {

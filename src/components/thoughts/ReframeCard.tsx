@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
 import { Icon } from '../common/Icon';
-import { DistortionChip } from './DistortionChip';
+import { DistortionChip } from '../distortions/DistortionChip';
 
 interface Props {
   record: ThoughtRecord;

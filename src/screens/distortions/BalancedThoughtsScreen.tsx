@@ -2,13 +2,13 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DistortionGlyph } from '../../components/art/DistortionGlyph';
+import { ChipGroup } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { BalancedThoughtCard } from '../../components/distortions/BalancedThoughtCard';
-import { DistortionName } from '../../components/distortions/DistortionName';
-import { getDistortion } from '../../content/distortions';
+import { DistortionChip } from '../../components/distortions/DistortionChip';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useListBalancedThoughtsInfiniteQuery } from '../../store/distortionsApi';
 import { DISTORTION_ACCENTS } from '../../theme/accents';
@@ -38,11 +38,9 @@ export function BalancedThoughtsScreen({
           <BalancedThoughtCard thought={thought} onOpen={openRecord} />
         )}
         header={
-          <DistortionName
-            name={getDistortion(distortionId).name}
-            variant="bodySemibold"
-            tone="secondary"
-          />
+          <ChipGroup>
+            <DistortionChip distortionId={distortionId} />
+          </ChipGroup>
         }
         emptyState={
           <EmptyState

@@ -66,7 +66,7 @@ describe('worked examples', () => {
     );
   });
 
-  test('the position holds while the scroll of "Next example" starts', async () => {
+  test('keeps the new index during the first scroll events after "Next example"', async () => {
     await pressButton('Next example');
     await scrollView('worked-examples', { x: 20 });
 

@@ -17,7 +17,7 @@ import { getSession } from '../../content/paths';
 import { getQuote } from '../../content/quoteCatalogue';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DISTORTION_ACCENTS } from '../../theme/accents';
-import { PracticeRecord } from '../practice/PracticeRecord';
+import { StoredPracticeProgress } from '../practice/StoredPracticeProgress';
 import { DistortionUsage } from './DistortionUsage';
 
 export function DistortionScreen({
@@ -76,7 +76,7 @@ export function DistortionScreen({
       </PageSection>
       <PageSection title={t('usage.title')}>
         <DistortionUsage distortionId={distortionId} />
-        <PracticeRecord items={distortion.practiceItems} />
+        <StoredPracticeProgress items={distortion.practiceItems} />
         <Button
           label={t('practise')}
           variant="secondary"

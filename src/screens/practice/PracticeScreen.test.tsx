@@ -74,7 +74,7 @@ describe('a question', () => {
     expect(screen.getByText(/^A moment’s inattention/)).toBeVisible();
   });
 
-  test('names the right and the chosen option for a screen reader', async () => {
+  test('names the correct and the chosen option for a screen reader', async () => {
     await startRound();
     await pressRadio(FAIR);
 
@@ -168,7 +168,7 @@ describe('the summary', () => {
     expect(screen.getByText('Distortion 9 of 10')).toBeVisible();
   });
 
-  test('"Five more" brings a missed item back', async () => {
+  test('"Five more" repeats a missed item', async () => {
     await startRound();
     await answerQuestions(FIRST_ANSWER_WRONG);
     await waitUntilIdle();
@@ -206,7 +206,7 @@ describe('a failed read', () => {
     expect(screen.getByText('1 of 5')).toBeVisible();
   });
 
-  test('of the practice record is retried', async () => {
+  test('of the practice progress is retried', async () => {
     const app = await renderApp();
     app.database.failOnce(HISTORY_READ);
     await openDistortion('Labelling');

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { MissCard } from '../../components/practice/MissCard';
 import { RoundResult } from '../../components/practice/RoundResult';
-import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { PRACTICE_ITEMS } from '../../content/practiceCatalogue';
 import type { RoundSummary } from '../../domain/practiceSummary';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { PracticeRecord } from './PracticeRecord';
+import { StoredPracticeProgress } from './StoredPracticeProgress';
 
 interface Props {
   summary: RoundSummary;
@@ -60,7 +60,7 @@ export function PracticeSummary({
             }
           />
         ))}
-        <PracticeRecord items={PRACTICE_ITEMS} />
+        <StoredPracticeProgress items={PRACTICE_ITEMS} />
       </ScreenScrollView>
     </Screen>
   );

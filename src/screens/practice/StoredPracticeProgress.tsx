@@ -7,8 +7,7 @@ import type { PracticeItem } from '../../domain/distortion';
 import { getPracticeProgress } from '../../domain/practiceHistory';
 import { useGetPracticeHistoryQuery } from '../../store/practiceApi';
 
-/** The stored progress through `items`. */
-export function PracticeRecord({
+export function StoredPracticeProgress({
   items,
 }: {
   items: readonly PracticeItem[];
