@@ -19,14 +19,12 @@ export function WorkedExampleCard({ example, accent }: Props): ReactNode {
   const { t } = useTranslation('distortions');
   const { accents } = useTheme();
   return (
-    <Card style={styles.growing}>
+    <Card>
       <AppText variant="overline" tone="secondary">
         {example.area}
       </AppText>
       <AppText tone="secondary">{example.situation}</AppText>
-      <View style={styles.growing}>
-        <MarkedThought thought={example.thought} accent={accent} />
-      </View>
+      <MarkedThought thought={example.thought} accent={accent} />
       <View style={[styles.balanced, { backgroundColor: accents.green.tint }]}>
         <AppText variant="overline" tone="green">
           {t('examples.balanced')}
@@ -38,8 +36,6 @@ export function WorkedExampleCard({ example, accent }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Every card takes the height of the tallest example.
-  growing: { flexGrow: 1 },
   balanced: {
     gap: SPACING.xs,
     marginTop: SPACING.xs,

@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.xxl,
   },
   page: {
-    flexGrow: 1,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xxl,
