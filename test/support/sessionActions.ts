@@ -1,5 +1,5 @@
+import { buildSessionDraft } from './builders';
 import { renderApp } from './renderApp';
-import { buildSessionDraft } from './sessionBuilders';
 import { advanceTime } from './settleApp';
 import { pressButton, pressTab } from './userActions';
 

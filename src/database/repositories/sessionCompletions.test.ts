@@ -1,5 +1,7 @@
-import { buildSessionCompletion } from '../../../test/support/builders';
-import { buildSessionDraft } from '../../../test/support/sessionBuilders';
+import {
+  buildSessionCompletion,
+  buildSessionDraft,
+} from '../../../test/support/builders';
 import { createTestDatabase } from '../../../test/support/testDatabase';
 import {
   clearSessionAnswers,

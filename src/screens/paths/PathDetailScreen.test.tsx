@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressTab, renderApp } from '../../../test/support';
+import {
+  buildAngerCompletions,
+  pressButton,
+  pressTab,
+  renderApp,
+} from '../../../test/support';
 import { openAngerPath } from '../../../test/support/sessionActions';
-import { buildAngerCompletions } from '../../../test/support/sessionBuilders';
 
 async function renderPathDetail(completedOrders = [], activePathId = null) {
   const app = await renderApp({

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  buildAngerCompletions,
   buildSessionCompletion,
+  buildSessionDraft,
   changeAppState,
   enterText,
   performSystemBack,
@@ -17,10 +19,6 @@ import {
   pressGuardedButton,
   renderPlayer,
 } from '../../../test/support/sessionActions';
-import {
-  buildAngerCompletions,
-  buildSessionDraft,
-} from '../../../test/support/sessionBuilders';
 
 const FIRST_PROMPT = { order: 3, stepIndex: 4 };
 const LAST_PROMPT = { order: 3, stepIndex: 7 };
