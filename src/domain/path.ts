@@ -60,6 +60,7 @@ export interface Session {
 
 export interface Path {
   id: PathId;
+  /** A word joiner (U+2060) follows any hyphen, so that no line breaks there. */
   title: string;
   shortTitle: string;
   theme: string;

@@ -17,6 +17,10 @@ test('lists the paths in the order of PATH_IDS', () => {
   expect(PATHS.map(path => path.id)).toEqual(PATH_IDS);
 });
 
+test('follows each hyphen in a path title with a word joiner', () => {
+  expect(PATHS.map(path => path.title).join()).not.toMatch(/-(?!\u2060)/);
+});
+
 test('repeats no step body', () => {
   const bodies = SESSIONS.flatMap(({ steps }) => steps.map(step => step.body));
 
