@@ -12,10 +12,13 @@ test('goes from a fresh install to the recommended path, across a restart', asyn
   await app.pressButton('Take assessment');
   await rateStatements(app, 'A little like me', 1, 18);
   await expect(app.findText('19 of 24')).toBeVisible();
+  const firstOption = app.findControl('radio', 'Not at all like me');
+  const firstOptionBox = await firstOption.boundingBox();
 
   await app.restartApp();
   await app.pressButton('Continue');
   await rateStatements(app, 'A little like me', 19, 24);
+  expect(await firstOption.boundingBox()).toEqual(firstOptionBox);
   await app.pressButton('See results');
   await expect(app.findText('Anger and emotion')).toBeVisible();
   await checkAccessibility(page, 'results');

@@ -14,14 +14,14 @@ interface Props {
 
 const ENTERING_ANIMATION = FadeIn.duration(DURATIONS.medium);
 
-/** Takes the free height, so that the options below stay in one position. */
+/** Reserves the height of the longest statement, so that the options below stay in one position. */
 export function Statement({ text, hasInstruction }: Props): ReactNode {
   const { t } = useTranslation('assessment');
   const isShort = useIsShortScreen();
   return (
     <Animated.View
       entering={ENTERING_ANIMATION}
-      style={[styles.statement, !isShort && styles.spacious]}
+      style={isShort ? styles.dense : styles.spacious}
     >
       <AppText variant="overline" tone="blue">
         {t('overline')}
@@ -37,6 +37,6 @@ export function Statement({ text, hasInstruction }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  statement: { flexGrow: 1, gap: SPACING.xs },
-  spacious: { gap: SPACING.md, paddingTop: SPACING.xxl },
+  dense: { minHeight: 104, gap: SPACING.xs },
+  spacious: { minHeight: 260, gap: SPACING.md, paddingTop: SPACING.xxl },
 });
