@@ -61,6 +61,9 @@ export interface ResultComparison {
 }
 
 export interface AssessmentStatus {
-  latestResult: Pick<AssessmentResult, 'id' | 'recommendedPathId'> | null;
+  latestResult: Pick<
+    AssessmentResult,
+    'id' | 'takenAt' | 'recommendedPathId'
+  > | null;
   hasDraft: boolean;
 }

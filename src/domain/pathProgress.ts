@@ -30,6 +30,25 @@ export function getPathProgress(
   };
 }
 
+export function isPathFinished(
+  { sessions }: Path,
+  completedSessions: CompletedSessions
+): boolean {
+  return sessions.every(({ id }) => id in completedSessions);
+}
+
+/** Whether a session of `path` was completed later than `timestamp`. */
+export function hasCompletionAfter(
+  path: Path,
+  completedSessions: CompletedSessions,
+  timestamp: string
+): boolean {
+  return path.sessions.some(({ id }) => {
+    const completion = completedSessions[id];
+    return completion !== undefined && completion.completedAt > timestamp;
+  });
+}
+
 /** `locked` is visual only: the preceding session is not completed. */
 export type SessionStatus = 'completed' | 'next' | 'available' | 'locked';
 
@@ -69,10 +88,11 @@ export function shouldActivatePath(
   activePath: Path | null,
   completedSessions: CompletedSessions
 ): boolean {
-  function isFinished(path: Path): boolean {
-    return getPathProgress(path, completedSessions).nextSession === null;
-  }
-  return !activePath || (isFinished(activePath) && !isFinished(openedPath));
+  if (!activePath) return true;
+  return (
+    isPathFinished(activePath, completedSessions) &&
+    !isPathFinished(openedPath, completedSessions)
+  );
 }
 
 export type SessionOutcome =

@@ -4,7 +4,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 
-interface Choice {
+export interface Choice {
   label: string;
   onPress: () => void;
 }

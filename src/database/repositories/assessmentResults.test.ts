@@ -43,7 +43,11 @@ test('reports the latest result in the status', async () => {
   const database = await createHistory();
 
   expect(await database.read(getAssessmentStatus)).toEqual({
-    latestResult: { id: 'december', recommendedPathId: 'anger' },
+    latestResult: {
+      id: 'december',
+      takenAt: '2026-12-01T09:00:00.000Z',
+      recommendedPathId: 'anger',
+    },
     hasDraft: false,
   });
 });

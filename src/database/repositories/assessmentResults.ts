@@ -64,7 +64,7 @@ export async function getAssessmentStatus(
     hasDraft: number;
   }>(
     `SELECT
-       (SELECT json_object('id', id, 'recommendedPathId', recommendedPathId)
+       (SELECT json_object('id', id, 'takenAt', takenAt, 'recommendedPathId', recommendedPathId)
         FROM assessment_results ORDER BY takenAt DESC, id LIMIT 1) AS latestResult,
        EXISTS (SELECT 1 FROM editor_drafts WHERE editorType = 'assessment') AS hasDraft`
   );

@@ -21,6 +21,9 @@ export const assessment = {
     previousResult: 'Before: {{date}}',
     startPath: 'Start this path',
     continuePath: 'Continue this path',
+    pathFinished: 'You have finished this path.',
+    newPath: 'New path',
+    revisitPath: 'Revisit',
     note: 'This is a self-reflection, not a test or a diagnosis. It shows how you saw yourself over two weeks, and that can change.',
   },
   recommendation: {

@@ -20,12 +20,12 @@ export const home = {
     action: 'Take assessment',
     unfinishedTitle: 'Your assessment is part done',
     recommendedTitle: 'Recommended: the {{shortTitle}} path',
-    seeResults: 'See results',
     pickPath: 'Pick a path',
   },
   session: { details: 'Session {{order}} of {{total}} · {{minutes}} min' },
   begin: 'Begin',
   continue: 'Continue',
+  seeResults: 'See results',
   finished: {
     title: '{{shortTitle}} path complete',
     retake: 'Retake assessment',

@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildAngerCompletions,
   buildAssessmentResult,
   pressButton,
   renderApp,
   waitUntilIdle,
 } from '../../../test/support';
+import {
+  buildAssessmentDraft,
+  rateStatement,
+} from '../../../test/support/assessmentActions';
+import { openAngerPath } from '../../../test/support/sessionActions';
 
 async function openLatestResult(...results) {
   const app = await renderApp({
@@ -67,4 +73,37 @@ test('starts the path on retry after a failed write', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('Give worry an appointment')).toBeVisible();
+});
+
+describe('a retake from the finished anger path', () => {
+  /** Rates 23 items 3, and the last, a self-worth item, `lastRatingLabel`. */
+  async function finishRetake(lastRatingLabel) {
+    await renderApp({
+      records: {
+        sessionCompletions: buildAngerCompletions([1, 2, 3, 4, 5, 6, 7]),
+        editorDrafts: [buildAssessmentDraft(23)],
+      },
+    });
+    await openAngerPath();
+    await pressButton('Retake the assessment');
+    await rateStatement(lastRatingLabel);
+    await pressButton('See results');
+    await waitUntilIdle();
+  }
+
+  test('leads to the other paths when it recommends the same path', async () => {
+    await finishRetake('Somewhat like me');
+    await pressButton('New path');
+
+    expect(screen.getByRole('button', { name: /^Anxiety/ })).toBeVisible();
+  });
+
+  test('leaves one Path Detail in the stack when it starts another path', async () => {
+    await finishRetake('Not at all like me');
+    await pressButton('Start this path');
+    expect(screen.getByText('Catch the critic')).toBeVisible();
+
+    await pressButton('Back');
+    expect(screen.getByRole('tab', { name: 'Paths' })).toBeSelected();
+  });
 });

@@ -2,51 +2,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResultReport } from '../../components/assessment/ResultReport';
-import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
-import { InlineError } from '../../components/common/InlineError';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
 import { TitleHeader } from '../../components/common/TitleHeader';
-import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
-import type { PathId } from '../../domain/path';
-import { useAction } from '../../hooks/useAction';
-import { useSettings } from '../../hooks/useSettings';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useGetResultComparisonQuery } from '../../store/assessmentApi';
-import { useUpdateSettingsMutation } from '../../store/settingsApi';
+import { combineQueries } from '../../store/combineQueries';
+import { useGetCompletedSessionsQuery } from '../../store/sessionsApi';
+import { RecommendedPathActions } from './RecommendedPathActions';
 
 export function ResultsScreen({
   navigation,
   route: { params },
 }: StackScreenProps<'Results'>): ReactNode {
   const { t } = useTranslation(['assessment', 'common']);
-  const { activePathId } = useSettings();
-  const query = useGetResultComparisonQuery(params.resultId);
-  const [updateSettings] = useUpdateSettingsMutation();
-  const start = useAction(async (pathId: PathId) => {
-    await updateSettings({ activePathId: pathId }).unwrap();
-    navigation.replace('PathDetail', { pathId });
+  const query = combineQueries({
+    comparison: useGetResultComparisonQuery(params.resultId),
+    completedSessions: useGetCompletedSessionsQuery(),
   });
-
-  function renderFooter(pathId: PathId): ReactNode {
-    const isActive = pathId === activePathId;
-    return (
-      <DoubleTapGuard actionKey={pathId}>
-        {start.hasFailed && (
-          <InlineError
-            message={t('common:changeFailed')}
-            onRetry={start.retry}
-          />
-        )}
-        <Button
-          label={t(isActive ? 'results.continuePath' : 'results.startPath')}
-          onPress={() => start.run(pathId)}
-        />
-      </DoubleTapGuard>
-    );
-  }
 
   return (
     <Screen
@@ -64,12 +39,18 @@ export function ResultsScreen({
         </TitleHeader>
       }
       footer={
-        query.isSuccess && renderFooter(query.data.result.recommendedPathId)
+        !query.isError &&
+        query.data && (
+          <RecommendedPathActions
+            pathId={query.data.comparison.result.recommendedPathId}
+            completedSessions={query.data.completedSessions}
+          />
+        )
       }
     >
       <ScreenScrollView>
         <QueryBoundary query={query}>
-          {comparison => <ResultReport {...comparison} />}
+          {({ comparison }) => <ResultReport {...comparison} />}
         </QueryBoundary>
       </ScreenScrollView>
     </Screen>

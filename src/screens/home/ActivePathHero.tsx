@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard } from '../../components/home/HeroCard';
-import { HeroChoice } from '../../components/home/HeroChoice';
+import { HeroChoice, type Choice } from '../../components/home/HeroChoice';
 import { NextSessionRow } from '../../components/home/NextSessionRow';
 import { getPath } from '../../content/paths';
+import type { AssessmentStatus } from '../../domain/assessment';
 import type { PathId } from '../../domain/path';
 import {
   getPathProgress,
+  hasCompletionAfter,
   type CompletedSessions,
 } from '../../domain/pathProgress';
 
@@ -16,7 +18,7 @@ interface Props {
   pathId: PathId;
   completedSessions: CompletedSessions;
   startedSessionIds: readonly string[];
-  hasAssessmentDraft: boolean;
+  assessment: AssessmentStatus;
   badge: ReactNode;
 }
 
@@ -25,7 +27,7 @@ export function ActivePathHero({
   pathId,
   completedSessions,
   startedSessionIds,
-  hasAssessmentDraft,
+  assessment: { latestResult, hasDraft },
   badge,
 }: Props): ReactNode {
   const { t } = useTranslation('home');
@@ -42,6 +44,25 @@ export function ActivePathHero({
     onPress: () => navigation.navigate('PathDetail', { pathId }),
   };
 
+  /** Offers a retake or, once one follows the path's last completion, its results. */
+  function getRetakeChoice(): Choice {
+    if (
+      hasDraft ||
+      !latestResult ||
+      hasCompletionAfter(path, completedSessions, latestResult.takenAt)
+    ) {
+      return {
+        label: t(hasDraft ? 'finished.continueRetake' : 'finished.retake'),
+        onPress: () => navigation.navigate('Assessment'),
+      };
+    }
+    return {
+      label: t('seeResults'),
+      onPress: () =>
+        navigation.navigate('Results', { resultId: latestResult.id }),
+    };
+  }
+
   return (
     <HeroCard pathId={pathId} trail={trail} badge={badge}>
       {nextSession ? (
@@ -56,12 +77,7 @@ export function ActivePathHero({
       ) : (
         <HeroChoice
           title={t('finished.title', { shortTitle })}
-          primary={{
-            label: t(
-              hasAssessmentDraft ? 'finished.continueRetake' : 'finished.retake'
-            ),
-            onPress: () => navigation.navigate('Assessment'),
-          }}
+          primary={getRetakeChoice()}
           secondary={{
             label: t('finished.nextPath'),
             onPress: () => navigation.navigate('Tabs', { screen: 'Paths' }),

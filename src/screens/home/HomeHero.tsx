@@ -48,7 +48,7 @@ export function HomeHero(): ReactNode {
       pathId={activePathId}
       completedSessions={data.completedSessions}
       startedSessionIds={data.startedSessionIds}
-      hasAssessmentDraft={data.assessment.hasDraft}
+      assessment={data.assessment}
       badge={badge}
     />
   ) : (

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  buildAssessmentResult,
   buildMoodEntry,
   buildSessionCompletion,
   pressButton,
@@ -71,6 +72,20 @@ describe('finished path', () => {
     await pressButton('New path');
     expect(screen.getByRole('tab', { name: 'Paths' })).toBeSelected();
   });
+
+  test.each([
+    ['2027-01-01T09:00:00.000Z', 'Retake assessment'],
+    ['2027-01-08T10:00:00.000Z', 'See results'],
+  ])(
+    'with a result taken at %s, offers "%s"',
+    async (takenAt, expectedLabel) => {
+      await renderAnxietyPath(ALL_SESSION_ORDERS, {
+        assessmentResults: [buildAssessmentResult({ takenAt })],
+      });
+
+      expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
+    }
+  );
 
   test('stays active after a retake that recommends another path', async () => {
     await renderAnxietyPath(ALL_SESSION_ORDERS, {

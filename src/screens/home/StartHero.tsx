@@ -32,7 +32,7 @@ export function StartHero({
         <HeroChoice
           title={t('start.recommendedTitle', { shortTitle })}
           primary={{
-            label: t('start.seeResults'),
+            label: t('seeResults'),
             onPress: () => navigation.navigate('Results', { resultId }),
           }}
           secondary={pathsChoice}

@@ -23,5 +23,5 @@ export function PathDetailScreen({
   if (query.isError || !query.data) {
     return <PendingScreen query={query} accent={PATH_ACCENTS[pathId]} />;
   }
-  return <PathDetail path={getPath(pathId)} {...query.data} />;
+  return <PathDetail key={pathId} path={getPath(pathId)} {...query.data} />;
 }
