@@ -27,7 +27,11 @@ export function DoubleTapGuard({ actionKey, children }: Props): ReactNode {
   }, [actionKey]);
 
   return (
-    <View style={[styles.buttons, enabledKey !== actionKey && styles.disabled]}>
+    <View
+      // Fabric would flatten the view when pointerEvents changes, and reinsert its buttons.
+      collapsable={false}
+      style={[styles.buttons, enabledKey !== actionKey && styles.disabled]}
+    >
       {children}
     </View>
   );
