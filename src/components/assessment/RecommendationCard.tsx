@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getPath } from '../../content/paths';
 import type { ScoreSummary } from '../../domain/assessmentSummary';
 import type { PathId } from '../../domain/path';
 import { PATH_ACCENTS } from '../../theme/accents';
+import { SPACING } from '../../theme/layout';
 import { LandscapeCard } from '../art/LandscapeCard';
 import { AppText } from '../common/AppText';
 
@@ -35,16 +37,22 @@ export function RecommendationCard({
         </>
       }
     >
-      <AppText>{t('reason', { name: lowestFacet.name })}</AppText>
-      {firstTiedPathId && (
-        <AppText>
-          {t('tie', {
-            count: tiedPathIds.length,
-            shortTitle: getPath(firstTiedPathId).shortTitle,
-          })}
-        </AppText>
-      )}
-      <AppText tone="secondary">{description}</AppText>
+      <View style={styles.paragraphs}>
+        <AppText>{t('reason', { name: lowestFacet.name })}</AppText>
+        {firstTiedPathId && (
+          <AppText>
+            {t('tie', {
+              count: tiedPathIds.length,
+              shortTitle: getPath(firstTiedPathId).shortTitle,
+            })}
+          </AppText>
+        )}
+        <AppText tone="secondary">{description}</AppText>
+      </View>
     </LandscapeCard>
   );
 }
+
+const styles = StyleSheet.create({
+  paragraphs: { gap: SPACING.md },
+});

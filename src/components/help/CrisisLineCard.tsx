@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ContactMethod, CrisisLine } from '../../domain/helpRegion';
+import { SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -58,7 +60,9 @@ export function CrisisLineCard({
       <AppText role="heading" variant="heading">
         {crisisLine?.name ?? t('crisisLine.unlistedName')}
       </AppText>
-      <AppText tone="secondary">{t('crisisLine.message')}</AppText>
+      <AppText tone="secondary" style={styles.message}>
+        {t('crisisLine.message')}
+      </AppText>
       {crisisLine ? (
         renderActions(crisisLine)
       ) : (
@@ -67,3 +71,7 @@ export function CrisisLineCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.xs },
+});

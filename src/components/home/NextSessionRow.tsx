@@ -26,27 +26,29 @@ export function NextSessionRow({
   const isCompact = useIsCompact();
   const { order, minutes, title } = session;
   return (
-    <View style={isCompact ? styles.stack : layoutStyles.row}>
-      <View style={[styles.text, !isCompact && layoutStyles.fill]}>
-        <AppText variant="overline" tone={PATH_ACCENTS[path.id]}>
-          {path.title}
-        </AppText>
-        <AppText role="heading" variant="subheading">
-          {title}
-        </AppText>
-        <AppText variant="label" tone="secondary">
-          {t('session.details', {
-            order,
-            total: path.sessions.length,
-            minutes,
-          })}
-        </AppText>
+    <View style={styles.text}>
+      <AppText variant="overline" tone={PATH_ACCENTS[path.id]}>
+        {path.title}
+      </AppText>
+      <View style={isCompact ? styles.stack : layoutStyles.row}>
+        <View style={[styles.text, !isCompact && layoutStyles.fill]}>
+          <AppText role="heading" variant="subheading">
+            {title}
+          </AppText>
+          <AppText variant="label" tone="secondary">
+            {t('session.details', {
+              order,
+              total: path.sessions.length,
+              minutes,
+            })}
+          </AppText>
+        </View>
+        <Button
+          label={t(isStarted ? 'continue' : 'begin')}
+          isSmall
+          onPress={onOpen}
+        />
       </View>
-      <Button
-        label={t(isStarted ? 'continue' : 'begin')}
-        isSmall
-        onPress={onOpen}
-      />
     </View>
   );
 }

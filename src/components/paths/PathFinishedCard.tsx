@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { layoutStyles } from '../../theme/layout';
+import { layoutStyles, SPACING } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -15,7 +15,7 @@ export function PathFinishedCard({
 }): ReactNode {
   const { t } = useTranslation('paths');
   return (
-    <Card glowAccent="green">
+    <Card glowAccent="green" style={styles.card}>
       <View style={layoutStyles.row}>
         <IconTile icon="flag" accent="green" />
         <AppText role="heading" variant="subheading" style={layoutStyles.fill}>
@@ -32,3 +32,7 @@ export function PathFinishedCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+});

@@ -16,7 +16,7 @@ interface Props {
   path: Path;
   progress: PathProgress;
   isActive: boolean;
-  /** Follows the description, in the dark theme. */
+  /** Follows the text, in the dark theme. */
   children: ReactNode;
 }
 
@@ -51,9 +51,12 @@ export function PathHero({
           <AppText role="heading" variant="title">
             {path.title}
           </AppText>
-          <AppText variant="label" tone="secondary">
-            {path.description}
-          </AppText>
+          {/* A started path needs this height for its task and next session. */}
+          {completedCount === 0 && (
+            <AppText variant="label" tone="secondary">
+              {path.description}
+            </AppText>
+          )}
           {children}
         </View>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Quote } from '../../domain/quote';
 import { SPACING } from '../../theme/layout';
@@ -31,17 +31,28 @@ export function QuoteCard({
         </AppText>
       )}
       <AppText variant={isDense ? 'quoteSmall' : 'quote'}>{quote.text}</AppText>
-      <AppText variant="label" tone="secondary">
-        <AppText variant="labelSemibold" tone={overline ? 'primary' : 'gold'}>
-          {quote.author}
+      {/* A source that does not fit beside the author wraps as a whole. */}
+      <View style={styles.attribution}>
+        <AppText variant="label" tone="secondary">
+          <AppText variant="labelSemibold" tone={overline ? 'primary' : 'gold'}>
+            {quote.author}
+          </AppText>
+          {'\u00A0·'}
         </AppText>
-        {` · ${quote.source}`}
-      </AppText>
+        <AppText variant="label" tone="secondary">
+          {quote.source}
+        </AppText>
+      </View>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  attribution: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
   dense: { gap: SPACING.xs, paddingVertical: SPACING.md },
 });
