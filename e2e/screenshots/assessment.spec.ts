@@ -52,4 +52,28 @@ test('retake', async ({ app, page }) => {
   await app.pressButton(/10 October.*Discipline/);
   await app.findText('That didn’t load').waitFor();
   await captureState(page, 'results-failed');
+
+  await app.pressButton('Try again');
+  await app.findText('Strengths').waitFor();
+  await captureState(page, 'results-finished-path', {
+    scrollTarget: app.findText('Strengths'),
+  });
+});
+
+test('failed and loading reads', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressTab('Progress');
+  await app.findControl('button', 'Retake').waitFor();
+  await app.failNextOperation('read');
+  await app.pressButton('Retake');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'assessment-read-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'assessment-loading');
+
+  await app.pressButton('Back');
+  await app.pressButton(/2 January.*Anger/);
+  await captureState(page, 'results-loading');
 });

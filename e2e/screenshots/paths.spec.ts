@@ -1,4 +1,5 @@
 import { captureState } from '../support/captureState';
+import { openSession } from '../support/sessions';
 import { test } from '../support/test';
 
 test('paths list and detail', async ({ app, page }) => {
@@ -17,7 +18,7 @@ test('paths list and detail', async ({ app, page }) => {
   await captureState(page, 'path-detail-finished');
 
   await app.pressButton('Choose another path');
-  await app.pressButton(/^Confidence and self-worth/);
+  await app.pressButton(/^Confidence/);
   await captureState(page, 'path-detail-new');
 
   await app.failNextOperation('write');
@@ -45,4 +46,22 @@ test('past answers', async ({ app, page }) => {
   await app.findText('No written answers.').waitFor();
   await app.findText('Answers cleared').waitFor({ state: 'hidden' });
   await captureState(page, 'session-answers-cleared');
+});
+
+test('failed read', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await openSession(app, 'Anger', 2);
+  await app.pressButton('Clear answers');
+  await app.waitForSheet();
+  // Home has cached the progress, so only the refetch after a write can fail.
+  await app.failNextOperation('read');
+  await app.pressButton('Clear');
+  await app.findText('No written answers.').waitFor();
+  await app.findText('Answers cleared').waitFor({ state: 'hidden' });
+  await app.pressButton('Back');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'path-detail-read-failed');
+
+  await app.pressButton('Back');
+  await captureState(page, 'paths-list-failed');
 });

@@ -39,3 +39,19 @@ test('longest quote without favourites', async ({ app, page }) => {
   await app.findText('Saved to favourites').waitFor();
   await captureState(page, 'quote-saved');
 });
+
+test('failed and loading favourites', async ({ app, page }) => {
+  await app.openApp({ scenario: 'empty' });
+  await app.findControl('button', 'Take assessment').waitFor();
+  await app.failNextOperation('read');
+  await app.pressButton(/Quote of the day/);
+  await app.findText('Your favourites didn’t load.').waitFor();
+  await app.failNextOperation('read');
+  await app.pressButton('Favourites');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'favourites-failed');
+
+  await app.suspendReads();
+  await app.pressButton('Try again');
+  await captureState(page, 'favourites-loading');
+});

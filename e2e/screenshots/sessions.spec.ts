@@ -65,14 +65,18 @@ test('thought record step', async ({ app, page }) => {
   await app.openApp({ scenario: 'empty' });
   await openSession(app, 'Anger', 4);
   await advanceSteps(app, 6);
-  await captureState(page, 'session-thought-record');
+  await captureState(page, 'session-thought-record', {
+    scrollTarget: app.findText('Thought record'),
+  });
 
   await app.pressButton('Start a thought record');
   await app.enterText('Situation', 'The kitchen was left in a mess.');
   await app.enterText('Automatic thought', 'He should know by now.');
   await app.pressButton('Save as draft');
   await app.findControl('button', 'Edit the record').waitFor();
-  await captureState(page, 'session-thought-record-saved');
+  await captureState(page, 'session-thought-record-saved', {
+    scrollTarget: app.findControl('button', 'Edit the record'),
+  });
 });
 
 test('failed and loading player', async ({ app, page }) => {
