@@ -45,7 +45,7 @@ export function RecommendedPathActions({
   if (isPathFinished(getPath(pathId), completedSessions)) {
     return (
       <DoubleTapGuard actionKey="revisit">
-        <AppText variant="label" tone="secondary" isCentered>
+        <AppText variant="labelSemibold" tone="green" isCentered>
           {t('results.pathFinished')}
         </AppText>
         <ButtonRow>
