@@ -44,6 +44,22 @@ test('restore', async ({ app, page }) => {
   await captureState(page, 'restore-done');
 });
 
+test('export and restore in progress', async ({ app, page }) => {
+  await app.openApp({ scenario: 'sample' });
+  await app.pressButton('Settings');
+  const sampleExport = await downloadExport(app, page);
+  await app.suspendReads();
+  await app.pressButton(/^Export data/);
+  await captureState(page, 'export-running', {
+    scrollTarget: app.findControl('button', /^Export data/),
+  });
+
+  await app.pressButton('Restore from an export');
+  await chooseFile(app, page, sampleExport);
+  await app.pressButton('Restore');
+  await captureState(page, 'restore-running');
+});
+
 test('restore refusals', async ({ app, page }) => {
   await app.openApp({ scenario: 'empty' });
   await app.pressButton('Settings');

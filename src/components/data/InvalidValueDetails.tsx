@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { InvalidValue } from '../../domain/restoreValidation';
 import { useDateLabels } from '../../hooks/useDateLabels';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { layoutStyles, RADII, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -51,8 +52,9 @@ function DetailRow({
   label: string;
   value: string;
 }): ReactNode {
+  const isCompact = useIsCompact();
   return (
-    <View accessible style={layoutStyles.spacedRow}>
+    <View accessible style={!isCompact && layoutStyles.spacedRow}>
       <AppText variant="label" tone="secondary">
         {label}
       </AppText>

@@ -93,5 +93,10 @@ export function RestoreIllustration(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    flexGrow: 1,
+    maxHeight: 360,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
