@@ -21,8 +21,11 @@ export function createFakeDeviceLock(
       lock.promptCount += 1;
       return lock.queuedResults.shift() ?? 'succeeded';
     },
-    async setSwitcherProtection(isEnabled) {
-      lock.isSwitcherProtected = isEnabled;
+    enableSwitcherProtection() {
+      lock.isSwitcherProtected = true;
+      return () => {
+        lock.isSwitcherProtected = false;
+      };
     },
   };
   return lock;

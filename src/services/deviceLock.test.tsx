@@ -1,9 +1,10 @@
 import {
   authenticateAsync,
+  cancelAuthenticate,
   getEnrolledLevelAsync,
   SecurityLevel,
 } from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
+import NativeScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { AppState, Platform } from 'react-native';
 
 import { deviceLock } from './deviceLock';
@@ -11,13 +12,15 @@ import { deviceLock } from './deviceLock';
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: jest.requireActual('expo-local-authentication').SecurityLevel,
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
-jest.mock('expo-screen-capture', () => ({
-  allowScreenCaptureAsync: jest.fn(),
-  disableAppSwitcherProtectionAsync: jest.fn(),
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
+// Only the native module is replaced, because the library's JavaScript tracks the keys.
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  allowScreenCapture: jest.fn(),
+  disableAppSwitcherProtection: jest.fn(),
+  enableAppSwitcherProtection: jest.fn(),
+  preventScreenCapture: jest.fn(),
 }));
 
 beforeEach(() => {
@@ -64,19 +67,51 @@ test('resolves to failed when the prompt rejects', async () => {
   expect(await deviceLock.authenticateUser('Unlock')).toBe('failed');
 });
 
-test.each(
-  Platform.select({
-    ios: [
-      [true, 'enableAppSwitcherProtectionAsync'],
-      [false, 'disableAppSwitcherProtectionAsync'],
-    ],
-    android: [
-      [true, 'preventScreenCaptureAsync'],
-      [false, 'allowScreenCaptureAsync'],
-    ],
-  })
-)('setSwitcherProtection(%s) calls %s', async (isEnabled, functionName) => {
-  await deviceLock.setSwitcherProtection(isEnabled);
+test('starts no prompt when the signal aborts during the passcode check', async () => {
+  const controller = new AbortController();
+  const result = deviceLock.authenticateUser('Unlock', controller.signal);
+  controller.abort();
+  await result;
 
-  expect(ScreenCapture[functionName]).toHaveBeenCalledTimes(1);
+  expect(authenticateAsync).not.toHaveBeenCalled();
+});
+
+test('cancels an open prompt when the signal aborts, except on iOS', async () => {
+  const controller = new AbortController();
+  authenticateAsync.mockImplementationOnce(async () => {
+    controller.abort();
+    return { success: false, error: 'user_cancel' };
+  });
+  await deviceLock.authenticateUser('Unlock', controller.signal);
+
+  expect(cancelAuthenticate).toHaveBeenCalledTimes(
+    Platform.select({ android: 1, ios: 0 })
+  );
+});
+
+describe('switcher protection', () => {
+  const [enableName, disableName] = Platform.select({
+    android: ['preventScreenCapture', 'allowScreenCapture'],
+    ios: ['enableAppSwitcherProtection', 'disableAppSwitcherProtection'],
+  });
+
+  test('lasts until the returned function is called', () => {
+    const disableProtection = deviceLock.enableSwitcherProtection();
+    expect(NativeScreenCapture[enableName]).toHaveBeenCalledTimes(1);
+
+    disableProtection();
+    expect(NativeScreenCapture[disableName]).toHaveBeenCalledTimes(1);
+  });
+
+  if (Platform.OS === 'android') {
+    test('covers a new activity that mounts before the old one unmounts', () => {
+      const disableOldProtection = deviceLock.enableSwitcherProtection();
+      const disableNewProtection = deviceLock.enableSwitcherProtection();
+      disableOldProtection();
+
+      expect(NativeScreenCapture.preventScreenCapture).toHaveBeenCalledTimes(2);
+      expect(NativeScreenCapture.allowScreenCapture).not.toHaveBeenCalled();
+      disableNewProtection();
+    });
+  }
 });

@@ -1,5 +1,6 @@
 import {
   authenticateAsync,
+  cancelAuthenticate,
   getEnrolledLevelAsync,
   SecurityLevel,
   type LocalAuthenticationError,
@@ -26,30 +27,49 @@ const RESULTS_BY_ERROR: Partial<
   passcode_not_set: 'unavailable',
 };
 
-export const deviceLock: DeviceLock = {
-  async authenticateUser(promptMessage) {
-    try {
-      // `isEnrolledAsync` would miss a device that has a passcode and no biometrics.
-      const securityLevel = await getEnrolledLevelAsync();
-      if (securityLevel === SecurityLevel.NONE) return 'unavailable';
-      // Android drops a prompt that starts in the background, with no callback.
-      if (AppState.currentState === 'background') return 'cancelled';
-      const result = await authenticateAsync({ promptMessage });
-      if (result.success) return 'succeeded';
-      return RESULTS_BY_ERROR[result.error] ?? 'failed';
-    } catch {
-      return 'failed';
-    }
-  },
-  setSwitcherProtection(isEnabled) {
-    // Android's only means is FLAG_SECURE, which also blocks screenshots.
+async function authenticateUser(
+  promptMessage: string,
+  signal?: AbortSignal
+): Promise<AuthenticationResult> {
+  try {
+    // `isEnrolledAsync` would miss a device that has a passcode and no biometrics.
+    const securityLevel = await getEnrolledLevelAsync();
+    if (securityLevel === SecurityLevel.NONE) return 'unavailable';
+    // Android drops a prompt that starts in the background, with no callback.
+    if (AppState.currentState === 'background') return 'cancelled';
+    if (signal?.aborted) return 'cancelled';
     if (Platform.OS === 'android') {
-      return isEnabled
-        ? preventScreenCaptureAsync()
-        : allowScreenCaptureAsync();
+      signal?.addEventListener('abort', () => void cancelAuthenticate());
     }
-    return isEnabled
-      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : disableAppSwitcherProtectionAsync();
-  },
+    const result = await authenticateAsync({ promptMessage });
+    if (result.success) return 'succeeded';
+    return RESULTS_BY_ERROR[result.error] ?? 'failed';
+  } catch {
+    return 'failed';
+  }
+}
+
+let secureFlagCount = 0;
+
+/**
+ * Sets FLAG_SECURE, which also blocks screenshots, on the current activity. The library
+ * ignores a key that is in use, and a new activity can mount before the old one unmounts.
+ */
+function enableSecureFlag(): () => void {
+  secureFlagCount += 1;
+  const key = `lock-${secureFlagCount}`;
+  // Both calls reject if the activity is gone, which leaves nothing to hide.
+  preventScreenCaptureAsync(key).catch(() => undefined);
+  return () => void allowScreenCaptureAsync(key).catch(() => undefined);
+}
+
+function enableSwitcherBlur(): () => void {
+  void enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+  return () => void disableAppSwitcherProtectionAsync();
+}
+
+export const deviceLock: DeviceLock = {
+  authenticateUser,
+  enableSwitcherProtection:
+    Platform.OS === 'android' ? enableSecureFlag : enableSwitcherBlur,
 };

@@ -76,10 +76,13 @@ export type AuthenticationResult =
   'succeeded' | 'cancelled' | 'failed' | 'unavailable';
 
 export interface DeviceLock {
-  /** Never rejects. */
-  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
-  /** Hides the app's content in the app switcher. */
-  setSwitcherProtection(isEnabled: boolean): Promise<void>;
+  /** Never rejects. Aborting `signal` cancels the prompt, unless iOS already shows it. */
+  authenticateUser(
+    promptMessage: string,
+    signal?: AbortSignal
+  ): Promise<AuthenticationResult>;
+  /** Hides the app's content in the app switcher until the returned function is called. */
+  enableSwitcherProtection(): () => void;
 }
 
 /** The picker is open while it is mounted. */

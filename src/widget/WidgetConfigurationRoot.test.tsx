@@ -107,3 +107,42 @@ describe('while the app is running', () => {
     });
   }
 });
+
+describe('while the app is in the background with the lock on', () => {
+  async function leaveApp(durationMs) {
+    const app = await renderAppWithLauncher({
+      settings: { lockEnabled: true },
+    });
+    await changeAppState('background');
+    jest.setSystemTime(Date.now() + durationMs);
+    const authenticateUser = jest
+      .spyOn(app.deviceLock, 'authenticateUser')
+      .mockReturnValue(new Promise(() => undefined));
+    return { ...app, appScreen: screen, authenticateUser };
+  }
+
+  test('locks the app instead of restarting its timeout', async () => {
+    const { launcher, appScreen } = await leaveApp(50_000);
+    await changeAppState('active');
+    await launcher.openConfiguration();
+
+    expect(appScreen.getByText('Footing is locked')).toBeVisible();
+  });
+
+  test('starts no prompt when it mounts before the active event', async () => {
+    const { launcher, authenticateUser } = await leaveApp(60_000);
+    await launcher.openConfiguration();
+    await changeAppState('active');
+
+    expect(authenticateUser).not.toHaveBeenCalled();
+  });
+
+  test('cancels the prompt when it mounts after the active event', async () => {
+    const { launcher, authenticateUser } = await leaveApp(60_000);
+    await changeAppState('active');
+    await launcher.openConfiguration();
+
+    const [, signal] = authenticateUser.mock.lastCall;
+    expect(signal.aborted).toBe(true);
+  });
+});

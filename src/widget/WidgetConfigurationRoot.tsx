@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 import { Provider } from 'react-redux';
 
@@ -10,6 +10,7 @@ import {
 } from '../components/common/ScreenFrame';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { SettingsContext } from '../hooks/useSettings';
+import { requestLock } from '../screens/lock/lockRequests';
 import { useCloseOnce } from '../screens/widget/useCloseOnce';
 import { WidgetOpacityEditor } from '../screens/widget/WidgetOpacityEditor';
 import type { Services } from '../services/types';
@@ -37,6 +38,9 @@ export function WidgetConfigurationRoot({
 
   // Both roots share one BackHandler, so Back would otherwise pop the running app's screens.
   useAndroidBack(() => closeActivity(false));
+
+  // They also share AppState, so the app takes this activity's `active` event for its own return.
+  useEffect(() => requestLock(), []);
 
   return (
     <BaseProviders>

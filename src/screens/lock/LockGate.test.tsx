@@ -68,6 +68,12 @@ describe('at launch', () => {
     expect(queryHomeTab()).toBeVisible();
   });
 
+  test('says why it unlocked without a passcode', async () => {
+    await launchWithLock('unavailable');
+
+    expect(screen.getByText(/this phone has no passcode/)).toBeOnTheScreen();
+  });
+
   test('explains how to regain access after a failed prompt', async () => {
     await launchWithLock('failed');
 
@@ -108,6 +114,21 @@ describe('in the background', () => {
       expect(screen.getByText(LOCK_TITLE)).toBeVisible();
     }
   );
+
+  test('starts the timeout when a pending prompt succeeds', async () => {
+    const { deviceLock } = await launchWithLock('cancelled', 'cancelled');
+    let resolvePrompt;
+    jest
+      .spyOn(deviceLock, 'authenticateUser')
+      .mockReturnValueOnce(new Promise(resolve => (resolvePrompt = resolve)));
+    await pressButton('Unlock');
+    await changeAppState('background');
+    await act(async () => resolvePrompt('succeeded'));
+    jest.setSystemTime(Date.now() + 60_000);
+    await changeAppState('active');
+
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  });
 
   test('never prompts while the lock is off', async () => {
     const { deviceLock } = await renderApp();

@@ -10,18 +10,18 @@ import { useLock } from './useLock';
 /** Shows the lock above `children`, which stay mounted. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  const { status, unlockApp } = useLock();
+  const { state, unlockApp } = useLock();
   return (
     <View style={[layoutStyles.fill, { backgroundColor: colors.background }]}>
       <PrivateContent
-        isHidden={status !== 'unlocked'}
-        isFocusBlocked={status === 'locked'}
+        isHidden={state.status !== 'unlocked'}
+        isFocusBlocked={state.status === 'locked'}
       >
         {children}
       </PrivateContent>
-      {status === 'locked' && (
+      {state.status === 'locked' && (
         <View style={StyleSheet.absoluteFill}>
-          <LockOverlay onUnlock={unlockApp} />
+          <LockOverlay shouldPrompt={state.shouldPrompt} onUnlock={unlockApp} />
         </View>
       )}
     </View>

@@ -9,15 +9,20 @@ import { useServices } from '../../hooks/useServices';
 import { LockHelpScreen } from './LockHelpScreen';
 import { LockScreen } from './LockScreen';
 
-/** Prompts once when it mounts. Every later prompt needs a press on "Unlock". */
-export function LockOverlay({ onUnlock }: { onUnlock: () => void }): ReactNode {
+interface Props {
+  /** Prompts once without a press on "Unlock". A change to false cancels that prompt. */
+  shouldPrompt: boolean;
+  onUnlock: () => void;
+}
+
+export function LockOverlay({ shouldPrompt, onUnlock }: Props): ReactNode {
   const { t } = useTranslation('lock');
   const { deviceLock } = useServices();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const [hasPromptFailed, setHasPromptFailed] = useState(false);
 
-  const authentication = useAction(async () => {
-    const result = await deviceLock.authenticateUser(t('unlockPrompt'));
+  const authentication = useAction(async (signal?: AbortSignal) => {
+    const result = await deviceLock.authenticateUser(t('unlockPrompt'), signal);
     setHasPromptFailed(result === 'failed');
     if (result === 'failed') {
       AccessibilityInfo.announceForAccessibility(t('unlockFailed'));
@@ -29,8 +34,14 @@ export function LockOverlay({ onUnlock }: { onUnlock: () => void }): ReactNode {
 
   const showPrompt = useEffectEvent(authentication.run);
   useEffect(() => {
+    if (!shouldPrompt) return undefined;
+    const controller = new AbortController();
+    void showPrompt(controller.signal);
+    return () => controller.abort();
+  }, [shouldPrompt]);
+
+  useEffect(() => {
     Keyboard.dismiss();
-    void showPrompt();
   }, []);
 
   useAndroidBack(() => {
@@ -38,8 +49,9 @@ export function LockOverlay({ onUnlock }: { onUnlock: () => void }): ReactNode {
     else BackHandler.exitApp();
   });
 
-  if (isHelpOpen)
+  if (isHelpOpen) {
     return <LockHelpScreen onClose={() => setIsHelpOpen(false)} />;
+  }
   return (
     <LockScreen
       hasPromptFailed={hasPromptFailed}

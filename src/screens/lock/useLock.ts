@@ -1,35 +1,40 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { hasLockTimedOut, type ClockReading } from '../../domain/lockTimeout';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
+import { subscribeToLockRequests } from './lockRequests';
 
 /**
  * The app is `concealed` in the background. On return, the system draws it before
  * JavaScript can check the timeout, so the content must be hidden already.
  */
 type LockState =
-  | { status: 'unlocked' | 'locked' }
-  | { status: 'concealed'; since: ClockReading };
+  | { status: 'unlocked' }
+  | { status: 'concealed'; since: ClockReading }
+  | { status: 'locked'; shouldPrompt: boolean };
+
+const UNLOCKED: LockState = { status: 'unlocked' };
+const LOCKED: LockState = { status: 'locked', shouldPrompt: true };
 
 interface Lock {
-  status: LockState['status'];
+  state: LockState;
   unlockApp(): void;
 }
 
 export function useLock(): Lock {
   const { clock, deviceLock } = useServices();
   const { lockEnabled } = useSettings();
-  const [state, setState] = useState<LockState>({
-    status: lockEnabled ? 'locked' : 'unlocked',
-  });
+  const [state, setState] = useState(lockEnabled ? LOCKED : UNLOCKED);
+
+  function readClocks(): ClockReading {
+    return { wallMs: clock.getNow().getTime(), monotonicMs: performance.now() };
+  }
 
   useAppStateChange(appState => {
-    const now = {
-      wallMs: clock.getNow().getTime(),
-      monotonicMs: performance.now(),
-    };
+    const now = readClocks();
     setState(current => {
       if (
         appState === 'background' &&
@@ -39,9 +44,7 @@ export function useLock(): Lock {
         return { status: 'concealed', since: now };
       }
       if (appState === 'active' && current.status === 'concealed') {
-        return {
-          status: hasLockTimedOut(current.since, now) ? 'locked' : 'unlocked',
-        };
+        return hasLockTimedOut(current.since, now) ? LOCKED : UNLOCKED;
       }
       return current;
     });
@@ -49,16 +52,24 @@ export function useLock(): Lock {
 
   useEffect(() => {
     if (!lockEnabled) return undefined;
-    function setProtection(isEnabled: boolean): void {
-      // Rejects on Android if the activity is gone, which leaves nothing to hide.
-      deviceLock.setSwitcherProtection(isEnabled).catch(() => undefined);
-    }
-    setProtection(true);
-    return () => setProtection(false);
+    return subscribeToLockRequests(() =>
+      setState({ status: 'locked', shouldPrompt: false })
+    );
+  }, [lockEnabled]);
+
+  useEffect(() => {
+    if (!lockEnabled) return undefined;
+    return deviceLock.enableSwitcherProtection();
   }, [deviceLock, lockEnabled]);
 
-  return {
-    status: state.status,
-    unlockApp: () => setState({ status: 'unlocked' }),
-  };
+  function unlockApp(): void {
+    // A prompt's result can arrive after the `background` event.
+    setState(
+      AppState.currentState === 'background'
+        ? { status: 'concealed', since: readClocks() }
+        : UNLOCKED
+    );
+  }
+
+  return { state, unlockApp };
 }
