@@ -88,6 +88,7 @@ const config: ExpoConfig = {
     './plugins/withoutReleaseInternet',
     './plugins/withoutAndroidBackup',
     './plugins/withoutIosBackup',
+    './plugins/withoutWidgetActivityHistory',
     [
       'expo-splash-screen',
       {

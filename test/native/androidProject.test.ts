@@ -58,6 +58,17 @@ describe('widget', () => {
     });
   });
 
+  test('finishes the configuration activity when the user leaves it', async () => {
+    const { activity } = await readApplication();
+
+    expect(activity.map(({ $ }) => $)).toContainEqual(
+      expect.objectContaining({
+        'android:name': '.WidgetConfigurationActivity',
+        'android:noHistory': 'true',
+      })
+    );
+  });
+
   test('is reconfigurable and updates every 30 minutes', async () => {
     const xml = await readXml(`${MAIN}/res/xml/widgetprovider_quotewidget.xml`);
 
