@@ -5,6 +5,9 @@ import { interceptConnection } from '../fakes/interceptConnection';
 // Startup and the widget listener read these two tables before any screen does.
 const SCREEN_READ = /^SELECT(?![^]*FROM (settings|widget_config))/;
 
+// The settings have no loading state.
+const SUSPENDABLE_READ = /^SELECT(?![^]*FROM settings$)/;
+
 // An autosave precedes most saves, and would otherwise consume the failure.
 const RECORD_WRITE =
   /^(INSERT INTO|UPDATE|DELETE FROM) (?!editor_drafts|session_drafts)/;
@@ -28,8 +31,9 @@ export async function openFaultyConnection(): Promise<SqlConnection> {
     // After a scenario has opened the connection, the startup read fails instead.
     throwIfFailing('open');
     if (RECORD_WRITE.test(sql)) throwIfFailing('write');
-    if (!SCREEN_READ.test(sql)) return;
-    throwIfFailing('read');
-    if (faults.suspendsReads) await new Promise(() => undefined);
+    if (SCREEN_READ.test(sql)) throwIfFailing('read');
+    if (faults.suspendsReads && SUSPENDABLE_READ.test(sql)) {
+      await new Promise(() => undefined);
+    }
   });
 }

@@ -1,5 +1,5 @@
 import { checkAccessibility } from '../support/accessibility';
-import { dragOpacitySlider } from '../support/dragOpacitySlider';
+import { setSlider } from '../support/setSlider';
 import { expect, test } from '../support/test';
 
 test('previews and keeps a widget opacity of 20%', async ({ app, page }) => {
@@ -11,7 +11,7 @@ test('previews and keeps a widget opacity of 20%', async ({ app, page }) => {
   await checkAccessibility(page, 'widget help');
 
   await app.pressButton('Change the background');
-  await dragOpacitySlider(page, 20);
+  await setSlider(page, 'Background opacity', 20);
   await expect(card).toHaveCSS('background-color', 'rgba(13, 16, 22, 0.2)');
   await checkAccessibility(page, 'widget opacity');
   await app.pressButton('Done');

@@ -55,3 +55,22 @@ test('lock', async ({ app, page }) => {
   await app.pressButton('Get help');
   await captureState(page, 'lock-help');
 });
+
+test('lock after a failed prompt', async ({ app, page }) => {
+  await app.openApp({ scenario: 'empty', lock: 'failed' });
+  await app.findText(/^Your phone couldn’t confirm/).waitFor();
+  await captureState(page, 'lock-failed');
+});
+
+for (const lock of ['failed', 'unavailable']) {
+  test(`lock switch with the prompt result ${lock}`, async ({ app, page }) => {
+    // In one launch, the two parameters would turn the lock on.
+    await app.openApp({ scenario: 'empty' });
+    await app.openApp({ lock });
+    await app.pressButton('Settings');
+    await app.findControl('switch', 'Lock Footing').click();
+    await captureState(page, `settings-lock-${lock}`, {
+      scrollTarget: app.findText('Your data'),
+    });
+  });
+}

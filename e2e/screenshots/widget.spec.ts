@@ -1,5 +1,5 @@
 import { captureState } from '../support/captureState';
-import { dragOpacitySlider } from '../support/dragOpacitySlider';
+import { setSlider } from '../support/setSlider';
 import { test } from '../support/test';
 
 const LONGEST_QUOTE_TIME = '2027-03-07T12:00:00Z';
@@ -20,7 +20,7 @@ test('widget opacity', async ({ app, page }) => {
   await captureState(page, 'widget-opacity-read-failed');
 
   await app.pressButton('Try again');
-  await dragOpacitySlider(page, 60);
+  await setSlider(page, 'Background opacity', 60);
   await captureState(page, 'widget-opacity', { isMainScreen: true });
 
   await app.failNextOperation('write');
@@ -31,7 +31,7 @@ test('widget opacity', async ({ app, page }) => {
 test('widget with the longest quote at 5%', async ({ app, page }) => {
   await openSettings(app, LONGEST_QUOTE_TIME);
   await app.pressButton('Widget opacity');
-  await dragOpacitySlider(page, 5);
+  await setSlider(page, 'Background opacity', 5);
   await captureState(page, 'widget-opacity-minimum');
 });
 
@@ -48,3 +48,12 @@ test('widget help', async ({ app, page }) => {
     scrollTarget: app.findText('Good to know'),
   });
 });
+
+for (const screenName of ['opacity', 'help']) {
+  test(`widget ${screenName} while loading`, async ({ app, page }) => {
+    await openSettings(app);
+    await app.suspendReads();
+    await app.pressButton(new RegExp(`Widget ${screenName}`));
+    await captureState(page, `widget-${screenName}-loading`);
+  });
+}
