@@ -5,7 +5,7 @@ import type { widget } from '../../locales/en/widget';
 import type { AccentName } from '../../theme/colors';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
-import { AboutParagraph } from '../settings/AboutParagraph';
+import { TitledParagraph } from '../common/TitledParagraph';
 import { WIDGET_PLATFORM } from './widgetPlatform';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 export function WidgetHelpTopic({ topic, icon, accent }: Props): ReactNode {
   const { t } = useTranslation('widget');
   return (
-    <AboutParagraph
+    <TitledParagraph
       text={{
         title: t(`help.topics.${topic}.title`),
         body: t(`help.topics.${topic}.${WIDGET_PLATFORM}`),

@@ -64,6 +64,7 @@ export function WidgetPreview({ quote, opacity }: Props): ReactNode {
           </AppText>
           <AppText
             variant={labelVariant}
+            numberOfLines={1}
             allowFontScaling={false}
             style={styles.text}
           >

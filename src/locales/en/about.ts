@@ -45,11 +45,11 @@ export const about = {
     title: 'Fonts and icons',
     fraunces: {
       title: 'Fraunces',
-      body: '© 2018 The Fraunces Project Authors\nSIL Open Font License 1.1',
+      body: '© 2020 The Fraunces Project Authors\nSIL Open Font License 1.1, at openfontlicense.org',
     },
     figtree: {
       title: 'Figtree',
-      body: '© 2022 The Figtree Project Authors\nSIL Open Font License 1.1',
+      body: '© 2022 The Figtree Project Authors\nSIL Open Font License 1.1, at openfontlicense.org',
     },
     ionicons: { title: 'Ionicons', body: '© 2015-present Ionic\nMIT License' },
   },

@@ -1,6 +1,6 @@
 export const reminders = {
   title: { onboarding: 'A daily reminder?', settings: 'Daily reminder' },
-  subtitle: 'Skipped once you have checked in',
+  subtitle: 'Skipped once you check in',
   around: 'Around {{time}}',
   timeLabel: 'Reminder time',
   denied: 'Notifications are off in system settings',

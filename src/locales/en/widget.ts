@@ -50,8 +50,8 @@ export const widget = {
       background: {
         title: 'The background',
         android:
-          'Change it here. On Android 12 or later, you can also touch and hold the widget, then tap Edit or the pencil.',
-        ios: 'Change it here. iOS shows no wallpaper through a widget, and a tinted or clear Home Screen replaces the background with its own.',
+          'Use the button below. On Android 12 or later, you can also touch and hold the widget, then tap Edit or the pencil.',
+        ios: 'Use the button below. iOS shows no wallpaper through a widget, and a tinted or clear Home Screen replaces the background with its own.',
       },
       troubleshooting: {
         title: 'If it isn’t in the list',

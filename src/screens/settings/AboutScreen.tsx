@@ -7,8 +7,8 @@ import { IconTile } from '../../components/common/IconTile';
 import { NavigationHeader } from '../../components/common/NavigationHeader';
 import { Screen } from '../../components/common/Screen';
 import { ScreenScrollView } from '../../components/common/ScreenScrollView';
+import { TitledParagraph } from '../../components/common/TitledParagraph';
 import { AboutHero } from '../../components/settings/AboutHero';
-import { AboutParagraph } from '../../components/settings/AboutParagraph';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 
 export function AboutScreen(): ReactNode {
@@ -25,15 +25,15 @@ export function AboutScreen(): ReactNode {
 
         <SettingsSection title={privacy.title}>
           <Card>
-            <AboutParagraph
+            <TitledParagraph
               text={privacy.storage}
               leading={<IconTile icon="phone-portrait" accent="blue" />}
             />
-            <AboutParagraph
+            <TitledParagraph
               text={privacy.account}
               leading={<IconTile icon="eye-off" accent="violet" />}
             />
-            <AboutParagraph
+            <TitledParagraph
               text={privacy.backup}
               leading={<IconTile icon="cloud-offline" accent="teal" />}
             />
@@ -42,11 +42,11 @@ export function AboutScreen(): ReactNode {
 
         <SettingsSection title={content.title}>
           <Card>
-            <AboutParagraph
+            <TitledParagraph
               text={content.lessons}
               leading={<IconTile icon="trail-sign" accent="orange" />}
             />
-            <AboutParagraph
+            <TitledParagraph
               text={content.quotes}
               leading={<IconTile icon="book" accent="gold" />}
             />
@@ -55,16 +55,16 @@ export function AboutScreen(): ReactNode {
 
         <SettingsSection title={credits.title}>
           <Card>
-            <AboutParagraph text={credits.translators} />
-            <AboutParagraph text={credits.transcribers} />
+            <TitledParagraph text={credits.translators} />
+            <TitledParagraph text={credits.transcribers} />
           </Card>
         </SettingsSection>
 
         <SettingsSection title={licences.title}>
           <Card>
-            <AboutParagraph text={licences.fraunces} />
-            <AboutParagraph text={licences.figtree} />
-            <AboutParagraph text={licences.ionicons} />
+            <TitledParagraph text={licences.fraunces} />
+            <TitledParagraph text={licences.figtree} />
+            <TitledParagraph text={licences.ionicons} />
           </Card>
         </SettingsSection>
       </ScreenScrollView>
