@@ -24,12 +24,16 @@ export function DraftNotice({ onDiscard }: Props): ReactNode {
     return <InlineError message={t('deleteFailed')} onRetry={discard.retry} />;
   }
 
-  const backgroundColor = accents[isConfirming ? 'red' : 'blue'].tint;
+  const { tint } = accents[isConfirming ? 'red' : 'blue'];
   return (
     // Directly on a screen's glow, the tint leaves the buttons below 4.5:1.
     <View style={[styles.base, { backgroundColor: colors.card }]}>
       <View
-        style={[layoutStyles.spacedRow, styles.notice, { backgroundColor }]}
+        style={[
+          layoutStyles.spacedRow,
+          styles.notice,
+          { backgroundColor: tint, borderColor: tint },
+        ]}
       >
         <AppText variant="label" aria-live="polite" style={styles.message}>
           {t(isConfirming ? 'editorDraft.confirm' : 'editorDraft.resumed')}
@@ -61,7 +65,11 @@ export function DraftNotice({ onDiscard }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   base: { borderRadius: RADII.field },
-  notice: { paddingHorizontal: SPACING.lg, borderRadius: RADII.field },
+  notice: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+  },
   message: { flexShrink: 1, paddingVertical: SPACING.sm },
   choices: { flexDirection: 'row', gap: SPACING.lg, marginLeft: 'auto' },
   trailing: { marginLeft: 'auto' },
