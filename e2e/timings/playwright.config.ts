@@ -6,7 +6,7 @@ import baseConfig from '../../playwright.config';
 export default defineConfig({
   ...baseConfig,
   workers: 1,
-  timeout: 600_000,
+  timeout: 240_000,
   globalSetup: '../support/buildPreview.ts',
   projects: [{ name: 'timings' }],
   webServer: {

@@ -1,6 +1,7 @@
 // Columns take the field names of the domain types. Arrays and maps are JSON
-// text. `sortKey` orders a list and is its page cursor. Short columns precede
-// long text, so that reading them touches no overflow page.
+// text. `sortKey` orders a list and is its page cursor. Repositories derive
+// `searchText`, `reratedCount` and `intensityChangeSum` on each write. Short
+// columns precede long text, so that reading them touches no overflow page.
 const CREATE_TABLES = `
 CREATE TABLE settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -56,6 +57,8 @@ CREATE TABLE thought_records (
   updatedAt TEXT NOT NULL,
   localDate TEXT,
   distortionIds TEXT NOT NULL,
+  reratedCount INTEGER NOT NULL,
+  intensityChangeSum INTEGER NOT NULL,
   emotions TEXT NOT NULL,
   searchText TEXT NOT NULL,
   situation TEXT NOT NULL,
@@ -68,7 +71,7 @@ CREATE TABLE thought_records (
 CREATE INDEX thought_records_by_sort_key ON thought_records (sortKey);
 CREATE INDEX thought_records_by_date ON thought_records (localDate, status);
 CREATE INDEX thought_records_statistics
-  ON thought_records (distortionIds, status, emotions);
+  ON thought_records (distortionIds, status, reratedCount, intensityChangeSum);
 
 CREATE TABLE mood_entries (
   id TEXT PRIMARY KEY,

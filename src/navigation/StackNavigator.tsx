@@ -38,7 +38,13 @@ const Stack = createNativeStackNavigator<StackParamList>();
  */
 export function StackNavigator({ flags }: { flags: Flags }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 the back swipe starts anywhere by default, where it would compete with sliders.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       {flags.isDisclaimerAccepted ? (
         <>
           {!flags.isOnboardingFinished && (

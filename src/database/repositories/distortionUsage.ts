@@ -24,11 +24,14 @@ export async function getDistortionCounts(
   connection: SqlConnection
 ): Promise<DistortionCounts> {
   const countColumns = DISTORTION_IDS.map(
-    id => `count(*) FILTER (WHERE ${buildDistortionCondition(id)}) AS "${id}"`
+    id =>
+      `total(groupSize) FILTER (WHERE ${buildDistortionCondition(id)}) AS "${id}"`
   );
   const [row] = await connection.selectRows<CountRow>(
-    `SELECT count(*) AS recordCount, ${countColumns.join(', ')}
-     FROM thought_records`
+    `SELECT total(groupSize) AS recordCount, ${countColumns.join(', ')} FROM (
+       SELECT distortionIds, count(*) AS groupSize
+       FROM thought_records GROUP BY distortionIds
+     )`
   );
   // An aggregate without GROUP BY returns exactly one row.
   const { recordCount, ...countsById } = row as CountRow;

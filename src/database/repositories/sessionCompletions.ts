@@ -1,3 +1,4 @@
+import { SESSIONS } from '../../content/paths';
 import type { Page } from '../../domain/page';
 import type { CompletedSessions } from '../../domain/pathProgress';
 import type {
@@ -17,6 +18,17 @@ const PAGE_SIZE = 10;
 
 function parseRow(row: CompletionRow): SessionCompletion {
   return { ...row, answers: JSON.parse(row.answers) };
+}
+
+/** Selects the latest row that meets `condition` for each session id in a bound JSON array. */
+function buildLatestCondition(condition: string): string {
+  return `rowid IN (
+    SELECT (
+      SELECT rowid FROM session_completions
+      WHERE sessionId = requested.value AND ${condition}
+      ORDER BY completedAt DESC LIMIT 1
+    ) FROM json_each(?) AS requested
+  )`;
 }
 
 /** Completions have no `updatedAt`, so a stored id is left as it is. */
@@ -55,12 +67,13 @@ export function clearSessionAnswers(
 export async function getCompletedSessions(
   connection: SqlConnection
 ): Promise<CompletedSessions> {
-  // With max(), SQLite takes the bare column localDate from the maximal row.
+  // One index lookup per session, where GROUP BY would scan every completion.
   const rows = await connection.selectRows<
     Pick<SessionCompletion, 'sessionId' | 'completedAt' | 'localDate'>
   >(
-    `SELECT sessionId, max(completedAt) AS completedAt, localDate
-     FROM session_completions GROUP BY sessionId`
+    `SELECT sessionId, completedAt, localDate FROM session_completions
+     WHERE ${buildLatestCondition('TRUE')}`,
+    [JSON.stringify(SESSIONS.map(session => session.id))]
   );
   return Object.fromEntries(
     rows.map(({ sessionId, ...completion }) => [sessionId, completion])
@@ -89,13 +102,8 @@ export async function getLatestAnswers(
   sessionIds: readonly string[]
 ): Promise<AnswersBySessionId> {
   const rows = await connection.selectRows<CompletionRow>(
-    `SELECT ${COLUMNS} FROM session_completions WHERE id IN (
-       SELECT (
-         SELECT id FROM session_completions
-         WHERE sessionId = requested.value AND answers <> '{}'
-         ORDER BY completedAt DESC LIMIT 1
-       ) FROM json_each(?) AS requested
-     )`,
+    `SELECT ${COLUMNS} FROM session_completions
+     WHERE ${buildLatestCondition("answers <> '{}'")}`,
     [JSON.stringify(sessionIds)]
   );
   return Object.fromEntries(

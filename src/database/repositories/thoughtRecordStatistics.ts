@@ -4,14 +4,15 @@ import type { SqlConnection } from '../connection';
 export async function getThoughtRecordStatistics(
   connection: SqlConnection
 ): Promise<ThoughtRecordStatistics> {
-  // An emotion that was not re-rated yields NULL, which avg() skips.
+  // With no re-rated emotion, the division yields NULL.
   const [row] = await connection.selectRows<ThoughtRecordStatistics>(
     `SELECT
        count(*) FILTER (WHERE status = 'complete') AS completeCount,
        count(*) FILTER (WHERE status = 'draft') AS draftCount,
-       (SELECT round(avg((value ->> 'after') - (value ->> 'before')))
-        FROM thought_records, json_each(emotions)
-        WHERE status = 'complete') AS meanIntensityChange
+       round(
+         total(intensityChangeSum) FILTER (WHERE status = 'complete')
+           / total(reratedCount) FILTER (WHERE status = 'complete')
+       ) AS meanIntensityChange
      FROM thought_records`
   );
   if (!row)

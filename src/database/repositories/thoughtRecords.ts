@@ -22,6 +22,20 @@ function parseRow(row: RecordRow): ThoughtRecord {
   } as ThoughtRecord;
 }
 
+/** Stored so that the statistics parse no JSON. */
+function sumIntensityChanges({ emotions }: ThoughtRecord): {
+  reratedCount: number;
+  intensityChangeSum: number;
+} {
+  const changes = emotions.flatMap(({ before, after }) =>
+    after === null ? [] : after - before
+  );
+  return {
+    reratedCount: changes.length,
+    intensityChangeSum: changes.reduce((sum, change) => sum + change, 0),
+  };
+}
+
 export function writeThoughtRecords(
   connection: SqlConnection,
   records: readonly ThoughtRecord[],
@@ -29,6 +43,7 @@ export function writeThoughtRecords(
 ): Promise<void> {
   const rows = records.map(record => ({
     ...record,
+    ...sumIntensityChanges(record),
     emotions: JSON.stringify(record.emotions),
     distortionIds: JSON.stringify(record.distortionIds),
     searchText: buildSearchText([
