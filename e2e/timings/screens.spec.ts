@@ -56,7 +56,7 @@ for (const scenario of ['sample', 'large']) {
     timings['Search, no match'] = await measureUntilText(
       page,
       /Nothing matches/,
-      () => searchField.fill('telescope')
+      () => searchField.fill('zeppelin')
     );
     timings['Search, match'] = await measureUntilText(
       page,

@@ -27,6 +27,8 @@ export function createDatabase(
     if (!isMigrated) {
       // Overwrites deleted content. WAL mode would keep a copy in the -wal file.
       await connection.executeScript('PRAGMA secure_delete = ON');
+      // A page then holds several entries, so a search makes fewer reads. It affects a new file only.
+      await connection.executeScript('PRAGMA page_size = 16384');
       await migrateDatabase(connection);
       isMigrated = true;
     }
