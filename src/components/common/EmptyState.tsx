@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SPACING } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,8 +21,9 @@ export function EmptyState({
   actionLabel,
   onAction,
 }: Props): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isShortScreen && styles.padded]}>
       <View aria-hidden style={styles.illustration}>
         {illustration}
       </View>
@@ -42,8 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.xl,
   },
+  padded: { paddingVertical: SPACING.xl },
   illustration: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -29,7 +29,6 @@ export function DeleteRecordButton({ onDelete }: Props): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title={t('deletion.title')}
-          message={t('deletion.message')}
           onConfirm={handleConfirm}
           onClose={() => setIsConfirming(false)}
         />

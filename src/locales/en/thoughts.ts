@@ -107,7 +107,6 @@ export const thoughts = {
   deletion: {
     action: 'Delete record',
     title: 'Delete this record?',
-    message: 'It will be removed from this phone. There is no cloud copy.',
     done: 'Record deleted',
   },
 } as const;
