@@ -92,6 +92,7 @@ describe('createSampleRecords', () => {
       currentStreak: 12,
       bestStreak: 21,
       recentActiveDayCount: 26,
+      firstActiveDate: '2026-10-10',
       isTodayActive: true,
     });
   });

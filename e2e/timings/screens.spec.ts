@@ -38,9 +38,8 @@ for (const scenario of ['sample', 'large']) {
   }) => {
     const timings = {};
     await app.openApp({ scenario });
-    await app
-      .findText('Anger and emotion')
-      .or(app.findText(/complete/i))
+    await page
+      .getByText(/best \d+/)
       .first()
       .waitFor();
     await throttleCpu(page, CPU_SLOWDOWN);

@@ -17,7 +17,7 @@ export const settings = {
     title: 'Your data',
     restore: 'Restore from an export',
     footnote:
-      'Nothing is backed up to the cloud, so export now and then. The lock doesn’t protect an exported file: keep it somewhere private.',
+      'Nothing is backed up to the cloud. Export now and then. The lock doesn’t protect the file, so keep it somewhere private.',
   },
   information: {
     title: 'Help and about',

@@ -33,7 +33,7 @@ function renderActiveDates(localDates, now = undefined) {
 
 function renderFailedRead() {
   const database = createTestDatabase();
-  database.failOnce(/FROM session_completions GROUP/);
+  database.failOnce(/FROM session_completions/);
   return renderApp({ services: { database } });
 }
 
