@@ -24,8 +24,36 @@ const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
 }));
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
-const BROWSER_GLOBALS = ['document', 'window', 'navigator', 'localStorage'];
+// The members of expo-file-system and expo-notifications that reach a server.
+const NETWORK_MEMBERS = [
+  'DownloadTask',
+  'UploadTask',
+  'createDownloadTask',
+  'createUploadTask',
+  'downloadFileAsync',
+  'upload',
+  'getDevicePushTokenAsync',
+  'getExpoPushTokenAsync',
+  'subscribeToTopicAsync',
+];
 const NETWORK_MESSAGE = 'Footing makes no network calls.';
+
+const BROWSER_GLOBALS = [
+  'document',
+  'window',
+  'navigator',
+  'location',
+  'localStorage',
+];
+
+const RESTRICTED_IMPORTS = [
+  ...['expo/fetch', 'expo-file-system/legacy'].map(name => ({
+    name,
+    message: NETWORK_MESSAGE,
+  })),
+  { name: '@expo/vector-icons', message: 'Import Ionicons by subpath.' },
+  { name: 'date-fns', message: 'Import each function by subpath.' },
+];
 
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
@@ -82,7 +110,10 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: ['src', 'index.ts'], from: ['dev', 'test', 'e2e'] },
+            {
+              target: ['src', 'index.ts'],
+              from: ['dev', 'test', 'e2e', 'benchmark'],
+            },
           ],
         },
       ],
@@ -92,22 +123,26 @@ module.exports = defineConfig([
         ...BROWSER_GLOBALS,
         '__DEV__',
       ],
-      'no-restricted-imports': [
-        'error',
-        { name: 'expo/fetch', message: NETWORK_MESSAGE },
-        { name: '@expo/vector-icons', message: 'Import Ionicons by subpath.' },
-        { name: 'date-fns', message: 'Import each function by subpath.' },
-      ],
+      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES,
-        ...[...NETWORK_GLOBALS, 'downloadFileAsync'].map(property => ({
+        ...[...NETWORK_GLOBALS, ...NETWORK_MEMBERS].map(property => ({
           property,
           message: NETWORK_MESSAGE,
         })),
       ],
       'no-restricted-syntax': [
         'error',
+        ...NETWORK_MEMBERS.map(name => ({
+          selector: `ImportSpecifier[imported.name="${name}"]`,
+          message: NETWORK_MESSAGE,
+        })),
+        {
+          selector: 'ImportExpression',
+          message:
+            'Use a static import, which no-restricted-imports can check.',
+        },
         {
           selector: 'Literal[regex.flags=/v/]',
           message: 'Hermes does not have the v flag.',
@@ -126,7 +161,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', 'expo', 'expo-*', '@*'] },
+        {
+          paths: RESTRICTED_IMPORTS,
+          patterns: ['react*', 'expo', 'expo-*', '@*'],
+        },
       ],
     },
   },
