@@ -4,6 +4,10 @@
  */
 export async function measureUntilText(page, pattern, action) {
   await page.evaluate(textPattern => {
+    // An earlier match would end the measurement at the first mutation.
+    if (textPattern.test(document.body.textContent)) {
+      throw new Error(`Pattern ${textPattern} matches before the action`);
+    }
     window.measurement = new Promise(resolve => {
       let startMs;
       for (const eventName of ['click', 'input']) {

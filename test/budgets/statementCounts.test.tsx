@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { createSampleRecords } from '../../dev/scenarios/sample';
 import {
   enterText,
@@ -25,18 +27,20 @@ async function mountEveryTab() {
   }
 }
 
-async function countStatements({ database }, action) {
+async function recordStatements({ database }, action) {
   await waitUntilIdle();
   database.statements.length = 0;
   await action();
   await waitUntilIdle();
-  return database.statements.length;
+  return database.statements;
 }
 
 test('runs at most 15 statements from launch to Home', async () => {
   const app = await renderSampleApp();
+  const statements = await recordStatements(app, app.restartApp);
 
-  expect(await countStatements(app, app.restartApp)).toBeLessThanOrEqual(15);
+  expect(screen.getByLabelText(/^Current streak 12 days/)).toBeVisible();
+  expect(statements.length).toBeLessThanOrEqual(15);
 });
 
 test('runs at most 20 statements for a journal save and its refetches', async () => {
@@ -44,10 +48,10 @@ test('runs at most 20 statements for a journal save and its refetches', async ()
   await mountEveryTab();
   await pressButton('Write');
   await enterText('Entry', 'Text');
+  const statements = await recordStatements(app, () => pressButton('Save'));
 
-  expect(
-    await countStatements(app, () => pressButton('Save'))
-  ).toBeLessThanOrEqual(20);
+  expect(statements.join()).toContain('INSERT INTO journal_entries');
+  expect(statements.length).toBeLessThanOrEqual(20);
 });
 
 test('runs at most 20 statements for a thought record save and its refetches', async () => {
@@ -58,8 +62,8 @@ test('runs at most 20 statements for a thought record save and its refetches', a
     await enterText(label, 'Text');
   }
   await pressCheckbox('Angry');
+  const statements = await recordStatements(app, () => pressButton('Complete'));
 
-  expect(
-    await countStatements(app, () => pressButton('Complete'))
-  ).toBeLessThanOrEqual(20);
+  expect(statements.join()).toContain('INSERT INTO thought_records');
+  expect(statements.length).toBeLessThanOrEqual(20);
 });
