@@ -39,7 +39,7 @@ export function WidgetPreview({ quote, opacity }: Props): ReactNode {
       accessible
       role="img"
       aria-label={t('previewLabel', { opacity, text: quote.text })}
-      style={styles.homeScreen}
+      style={[styles.homeScreen, isCompact && styles.compactHomeScreen]}
     >
       <LinearGradient
         colors={WALLPAPER_COLORS}
@@ -52,6 +52,7 @@ export function WidgetPreview({ quote, opacity }: Props): ReactNode {
           testID="widget-card"
           style={[
             styles.card,
+            isCompact && styles.compactCard,
             { backgroundColor: getWidgetCardColor(opacity) },
           ]}
         >
@@ -86,9 +87,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
+  compactHomeScreen: { paddingHorizontal: SPACING.sm },
   wallpaper: { position: 'absolute', inset: 0, borderRadius: RADII.card },
   content: { width: '100%', maxWidth: 380, gap: SPACING.xl },
   card: { gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
+  compactCard: { paddingHorizontal: SPACING.md },
   text: { ...WIDGET_TEXT_SHADOW, color: WIDGET_COLORS.quoteText },
   author: { color: WIDGET_COLORS.authorText },
 });
