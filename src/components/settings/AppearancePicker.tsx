@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-end',
     justifyContent: 'space-around',
     rowGap: SPACING.sm,
     paddingVertical: SPACING.md,
