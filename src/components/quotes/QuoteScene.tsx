@@ -31,11 +31,12 @@ export function QuoteScene({ quote, date }: Props): ReactNode {
   const { t } = useTranslation('quotes');
   const { top } = useSafeAreaInsets();
   const isCompact = useIsCompact();
+  const nonBreakingDate = formatDate(date, 'dayMonth').replace(' ', '\u00A0');
   return (
     <View style={[styles.scene, { paddingTop: top }]}>
       <View style={[layoutStyles.column, styles.text]}>
         <AppText role="heading" variant="overline" tone="gold">
-          {t('datedOverline', { date: formatDate(date, 'dayMonth') })}
+          {t('datedOverline', { date: nonBreakingDate })}
         </AppText>
         <AppText variant={getQuoteVariant(quote, isCompact)} selectable>
           {quote.text}

@@ -29,7 +29,7 @@ test('names the state of each session', async () => {
   expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
     'Session 1: Know your warning signs. Completed 1 Jan',
     'Session 2: Step out, come back. Up next · 7 min',
-    'Session 3: Check the story. Best after session 2 · 8 min',
+    'Session 3: Check the story. Best after session\u00A02 · 8\u00A0min',
     'Session 4: From demand to preference. Completed 2 Jan',
     'Session 5: Say it straight. 8 min',
   ]);
