@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
     borderWidth: 1,
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.sm },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
   choices: { flexDirection: 'row', gap: SPACING.lg, marginLeft: 'auto' },
   trailing: { marginLeft: 'auto' },
 });

@@ -23,5 +23,5 @@ export function FieldError({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
 });

@@ -17,6 +17,9 @@ interface Props {
   onDelete: (() => void) | null;
 }
 
+// At 200% the three buttons leave too little width for the date.
+const MAX_DATE_SCALE = 1.3;
+
 export function JournalEditorHeader({
   date,
   onSave,
@@ -32,6 +35,8 @@ export function JournalEditorHeader({
         variant="overline"
         tone="secondary"
         isCentered
+        testID="fixed-size-text"
+        maxFontSizeMultiplier={MAX_DATE_SCALE}
         style={layoutStyles.fill}
       >
         {formatCalendarDate(
