@@ -22,7 +22,9 @@ test('help', async ({ app, page }) => {
     };
   });
   await app.pressButton('Text 988');
-  await captureState(page, 'help-contact-failed');
+  await captureState(page, 'help-contact-failed', {
+    scrollTarget: app.findControl('button', 'Call 988'),
+  });
 
   await openRegionSheet(app);
   await app.findControl('radio', 'Somewhere else').click();

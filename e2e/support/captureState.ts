@@ -58,6 +58,13 @@ async function emulateDevice(page, deviceName) {
   if (deviceName === 'large-text') await enlargeText(page);
 }
 
+async function scrollToTarget(page, scrollTarget) {
+  await scrollTarget.evaluate(element => element.scrollIntoView());
+  // Scrolling can cause a render. If it reads the colour scheme during a theme
+  // switch, Chromium drops the change event and the app keeps the old theme.
+  await waitForStableDom(page);
+}
+
 /**
  * Saves the current state to `screenshots/<device>/<name>-<theme>.png` and checks
  * it with axe. `scrollTarget` is a locator to bring to the top at each size.
@@ -70,7 +77,7 @@ export async function captureState(
   for (const deviceName of selectedDeviceNames) {
     if (deviceName === 'tablet' && !isMainScreen) continue;
     await emulateDevice(page, deviceName);
-    await scrollTarget?.evaluate(element => element.scrollIntoView());
+    if (scrollTarget) await scrollToTarget(page, scrollTarget);
     const themes = deviceName === 'large-text' ? ['light'] : ['dark', 'light'];
     for (const colorScheme of themes) {
       await page.emulateMedia({ colorScheme });
