@@ -30,7 +30,7 @@ export async function loadScenario(
   const timestamp = now.toISOString();
   const records = createRecords(now, clock.getTimeZone());
 
-  await database.write(async connection => {
+  await database.runWrite(async connection => {
     await emptyAllTables(connection);
     if (records) await mergeUserRecords(connection, records);
     await updateSettings(

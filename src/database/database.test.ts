@@ -14,8 +14,8 @@ async function writeThenThrow(connection) {
 
 test('keeps a concurrent read out of a transaction that rolls back', async () => {
   const database = createTestDatabase();
-  const write = database.write(writeThenThrow);
-  const read = database.read(listJournalEntries);
+  const write = database.runWrite(writeThenThrow);
+  const read = database.runRead(listJournalEntries);
 
   await expect(write).rejects.toThrow('Task failed');
   expect(await read).toEqual([]);
@@ -28,15 +28,15 @@ test('commits overlapping writes', async () => {
     database.insertRecords({ journalEntries: [buildJournalEntry()] }),
   ]);
 
-  expect(await database.read(listJournalEntries)).toHaveLength(2);
+  expect(await database.runRead(listJournalEntries)).toHaveLength(2);
 });
 
 test('opens one connection for all tasks', async () => {
   const openConnection = jest.fn(async () => openNodeConnection());
   const database = createDatabase(openConnection);
   await Promise.all([
-    database.read(listJournalEntries),
-    database.read(listJournalEntries),
+    database.runRead(listJournalEntries),
+    database.runRead(listJournalEntries),
   ]);
 
   expect(openConnection).toHaveBeenCalledTimes(1);
@@ -48,17 +48,19 @@ test('connects on the next task after a failed open', async () => {
     .mockRejectedValueOnce(new Error('Open failed'));
   const database = createDatabase(openConnection);
 
-  await expect(database.read(listJournalEntries)).rejects.toThrow(
+  await expect(database.runRead(listJournalEntries)).rejects.toThrow(
     'Open failed'
   );
-  expect(await database.read(listJournalEntries)).toEqual([]);
+  expect(await database.runRead(listJournalEntries)).toEqual([]);
 });
 
 test('rolls back a failed migration', async () => {
   const database = createTestDatabase();
   database.failOnce(/user_version = 1/);
 
-  await expect(database.read(listJournalEntries)).rejects.toThrow('Injected');
+  await expect(database.runRead(listJournalEntries)).rejects.toThrow(
+    'Injected'
+  );
   expect(await database.selectRows('SELECT * FROM sqlite_schema')).toEqual([]);
 });
 
@@ -66,7 +68,7 @@ test('refuses a database from a newer version without writing to it', async () =
   const database = createTestDatabase();
   await database.selectRows('PRAGMA user_version = 99');
 
-  await expect(database.read(listJournalEntries)).rejects.toThrow(
+  await expect(database.runRead(listJournalEntries)).rejects.toThrow(
     'Unsupported user_version 99'
   );
   expect(database.statements).not.toContain('BEGIN IMMEDIATE');

@@ -6,9 +6,9 @@ type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /** The first task connects and migrates. If that fails, the next task tries again. */
 export interface Database {
-  read<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  runRead<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Runs `task` in a transaction, which rolls back if `task` throws. */
-  write<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  runWrite<Result>(task: DatabaseTask<Result>): Promise<Result>;
 }
 
 /**
@@ -43,7 +43,7 @@ export function createDatabase(
   }
 
   return {
-    read: enqueueTask,
-    write: task => enqueueTask(migrated => runTransaction(migrated, task)),
+    runRead: enqueueTask,
+    runWrite: task => enqueueTask(migrated => runTransaction(migrated, task)),
   };
 }

@@ -35,7 +35,7 @@ test('fills an unset active path', async () => {
 
 test('keeps the stored active path', async () => {
   const database = createTestDatabase();
-  await database.write(connection =>
+  await database.runWrite(connection =>
     updateSettings(
       connection,
       { activePathId: 'anxiety' },
@@ -61,7 +61,7 @@ test('keeps the stored reminder, lock and appearance settings', async () => {
 test('keeps a newer stored widget config', async () => {
   const database = createTestDatabase();
   const config = { opacity: 20, updatedAt: '2027-01-08T00:00:00.000Z' };
-  await database.write(connection =>
+  await database.runWrite(connection =>
     writeWidgetConfig(connection, config, 'overwrite')
   );
   const { widgetConfig } = await restoreAndRead(FIXTURE_TEXT, database);

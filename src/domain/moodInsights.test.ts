@@ -1,5 +1,5 @@
 import {
-  averageByWeekday,
+  calculateWeekdayAverages,
   averageMoods,
   findLowestWeekday,
 } from './moodInsights';
@@ -33,9 +33,9 @@ test.each([
       [MONDAY]: [3],
     });
 
-    expect(averageByWeekday(days, weekStart).map(({ mean }) => mean)).toEqual(
-      means
-    );
+    expect(
+      calculateWeekdayAverages(days, weekStart).map(({ mean }) => mean)
+    ).toEqual(means);
   }
 );
 
@@ -46,7 +46,9 @@ test('finds the weekday with the lowest mean', () => {
     [MONDAY]: [3],
   });
 
-  expect(findLowestWeekday(averageByWeekday(days, MONDAY)).date).toBe(MONDAY);
+  expect(findLowestWeekday(calculateWeekdayAverages(days, MONDAY)).date).toBe(
+    MONDAY
+  );
 });
 
 test.each([
@@ -55,7 +57,7 @@ test.each([
   ['a single low day', { [SUNDAY]: [5], [MONDAY]: [1, 1] }],
   ['a tie', { [PREVIOUS_MONDAY]: [2], [SUNDAY]: [2], [MONDAY]: [2] }],
 ])('finds no lowest weekday with %s', (_name, moodsByDate) => {
-  const averages = averageByWeekday(buildDays(moodsByDate), MONDAY);
+  const averages = calculateWeekdayAverages(buildDays(moodsByDate), MONDAY);
 
   expect(findLowestWeekday(averages)).toBeNull();
 });

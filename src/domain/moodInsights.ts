@@ -63,7 +63,7 @@ export function averageMoods(days: readonly MoodDay[]): MoodAverage {
 }
 
 /** Returns seven averages, starting with the weekday of `weekStart`. */
-export function averageByWeekday(
+export function calculateWeekdayAverages(
   days: readonly MoodDay[],
   weekStart: LocalDate
 ): WeekdayAverage[] {

@@ -12,8 +12,8 @@ function createTestAutosaver() {
 
 test('writes only the last of several quick changes', async () => {
   const { autosaver, writeValue } = createTestAutosaver();
-  autosaver.schedule('a');
-  autosaver.schedule('ab');
+  autosaver.scheduleWrite('a');
+  autosaver.scheduleWrite('ab');
   await jest.runAllTimersAsync();
 
   expect(writeValue.mock.calls).toEqual([['ab']]);
@@ -22,7 +22,7 @@ test('writes only the last of several quick changes', async () => {
 test('writes within three seconds of uninterrupted typing', async () => {
   const { autosaver, writeValue } = createTestAutosaver();
   for (let keystroke = 1; keystroke <= 30; keystroke += 1) {
-    autosaver.schedule(keystroke);
+    autosaver.scheduleWrite(keystroke);
     await jest.advanceTimersByTimeAsync(100);
   }
 
@@ -31,17 +31,19 @@ test('writes within three seconds of uninterrupted typing', async () => {
 
 test('writes nothing when the debounce elapses during a save', async () => {
   const { autosaver, writeValue } = createTestAutosaver();
-  autosaver.schedule('text');
-  await autosaver.finish(() => jest.runAllTimersAsync());
-  await autosaver.flush();
+  autosaver.scheduleWrite('text');
+  await autosaver.finishEditing(() => jest.runAllTimersAsync());
+  await autosaver.flushWrite();
 
   expect(writeValue).not.toHaveBeenCalled();
 });
 
 test('writes the value after a failed save', async () => {
   const { autosaver, writeValue } = createTestAutosaver();
-  autosaver.schedule('text');
-  const save = autosaver.finish(() => Promise.reject(new Error('Save failed')));
+  autosaver.scheduleWrite('text');
+  const save = autosaver.finishEditing(() =>
+    Promise.reject(new Error('Save failed'))
+  );
 
   await expect(save).rejects.toThrow('Save failed');
   expect(writeValue.mock.calls).toEqual([['text']]);
@@ -50,8 +52,8 @@ test('writes the value after a failed save', async () => {
 test('writes the same value on retry after a failed write', async () => {
   const { autosaver, writeValue, onFailure } = createTestAutosaver();
   writeValue.mockRejectedValueOnce(new Error('Write failed'));
-  autosaver.schedule('text');
-  await autosaver.flush();
+  autosaver.scheduleWrite('text');
+  await autosaver.flushWrite();
   const [retry] = onFailure.mock.lastCall;
   await retry();
 
@@ -61,9 +63,9 @@ test('writes the same value on retry after a failed write', async () => {
 test('reports recovery when a save follows a failed write', async () => {
   const { autosaver, writeValue, onRecovery } = createTestAutosaver();
   writeValue.mockRejectedValueOnce(new Error('Write failed'));
-  autosaver.schedule('text');
-  await autosaver.flush();
-  await autosaver.finish(async () => undefined);
+  autosaver.scheduleWrite('text');
+  await autosaver.flushWrite();
+  await autosaver.finishEditing(async () => undefined);
 
   expect(onRecovery).toHaveBeenCalledTimes(1);
 });

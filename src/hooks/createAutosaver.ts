@@ -4,15 +4,15 @@ const DEBOUNCE_MS = 400;
 const MAX_WAIT_MS = 3_000;
 
 export interface Autosaver<Value> {
-  schedule(value: Value): void;
+  scheduleWrite(value: Value): void;
   /** Writes the scheduled value now. Never rejects. */
-  flush(): Promise<void>;
+  flushWrite(): Promise<void>;
   /**
    * Runs `task`, which saves, deletes or discards the record, and stops
    * autosaving so that no late write recreates the draft. Autosaving resumes if
    * `task` fails.
    */
-  finish<Result>(task: () => Promise<Result>): Promise<Result>;
+  finishEditing<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
 interface Callbacks<Value> {
@@ -33,7 +33,7 @@ export function createAutosaver<Value>({
   let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
   let maxWaitTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  async function flush(): Promise<void> {
+  async function flushWrite(): Promise<void> {
     clearTimeout(debounceTimeout);
     clearTimeout(maxWaitTimeout);
     maxWaitTimeout = undefined;
@@ -46,19 +46,19 @@ export function createAutosaver<Value>({
       hasFailed = false;
     } catch {
       hasFailed = true;
-      onFailure(flush);
+      onFailure(flushWrite);
     }
   }
 
   return {
-    flush,
-    schedule(value) {
+    flushWrite,
+    scheduleWrite(value) {
       unwrittenChange = { value };
       clearTimeout(debounceTimeout);
-      debounceTimeout = setTimeout(flush, DEBOUNCE_MS);
-      maxWaitTimeout ??= setTimeout(flush, MAX_WAIT_MS);
+      debounceTimeout = setTimeout(flushWrite, DEBOUNCE_MS);
+      maxWaitTimeout ??= setTimeout(flushWrite, MAX_WAIT_MS);
     },
-    async finish(task) {
+    async finishEditing(task) {
       isStopped = true;
       try {
         const result = await task();
@@ -66,7 +66,7 @@ export function createAutosaver<Value>({
         return result;
       } catch (error) {
         isStopped = false;
-        void flush();
+        void flushWrite();
         throw error;
       }
     },

@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 
 export interface Action<Arguments extends unknown[] = []> {
   /** Never rejects. A call during a run is ignored, so a double tap acts once. */
-  run(...taskArguments: Arguments): Promise<void>;
+  runTask(...taskArguments: Arguments): Promise<void>;
   /** Runs the task again with the arguments of the failed run. */
-  retry(): Promise<void>;
+  retryTask(): Promise<void>;
   isRunning: boolean;
   hasFailed: boolean;
 }
@@ -19,7 +19,7 @@ export function useAction<Arguments extends unknown[]>(
     null
   );
 
-  async function run(...taskArguments: Arguments): Promise<void> {
+  async function runTask(...taskArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -33,9 +33,9 @@ export function useAction<Arguments extends unknown[]>(
     setIsRunning(false);
   }
 
-  async function retry(): Promise<void> {
-    if (failedArguments) await run(...failedArguments);
+  async function retryTask(): Promise<void> {
+    if (failedArguments) await runTask(...failedArguments);
   }
 
-  return { run, retry, isRunning, hasFailed: failedArguments !== null };
+  return { runTask, retryTask, isRunning, hasFailed: failedArguments !== null };
 }

@@ -23,9 +23,9 @@ export function useAutosave<Value>(
     })
   );
 
-  useEffect(() => () => void autosaver.flush(), [autosaver]);
+  useEffect(() => () => void autosaver.flushWrite(), [autosaver]);
   useAppStateChange(status => {
-    if (status !== 'active') void autosaver.flush();
+    if (status !== 'active') void autosaver.flushWrite();
   });
 
   return autosaver;

@@ -6,7 +6,7 @@ import { useAutosave } from './useAutosave';
 
 interface EditorAutosaver<Form> extends Autosaver<Form> {
   /** Deletes the draft and stops autosaving. Reopen the editor afterwards. */
-  discard(): Promise<void>;
+  discardDraft(): Promise<void>;
 }
 
 const { saveEditorDraft, deleteEditorDraft } = editorDraftsApi.endpoints;
@@ -38,5 +38,8 @@ export function useEditorDraft<Type extends EditorType>(
       : saveDraft(form)
   );
 
-  return { ...autosaver, discard: () => autosaver.finish(deleteDraft) };
+  return {
+    ...autosaver,
+    discardDraft: () => autosaver.finishEditing(deleteDraft),
+  };
 }

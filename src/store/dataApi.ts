@@ -12,7 +12,7 @@ export const dataApi = api.injectEndpoints({
     exportData: build.mutation<void, void>({
       queryFn: createQueryFn(async ({ database, clock, fileTransfer }) => {
         const { timestamp, localDate } = getSaveTime(clock);
-        const content = await database.read(connection =>
+        const content = await database.runRead(connection =>
           readExportDocument(connection, timestamp)
         );
         for (const { fileName, text } of serialiseExport(content, localDate)) {
@@ -29,7 +29,7 @@ export const dataApi = api.injectEndpoints({
     /** Every step is idempotent, so a retry repeats all of them. */
     deleteStoredData: build.mutation<void, void>({
       queryFn: createQueryFn(async services => {
-        await services.database.write(emptyAllTables);
+        await services.database.runWrite(emptyAllTables);
         await services.notifier.cancelAll();
         await services.widgetStore.clearState();
         await services.fileTransfer.deleteCachedFiles(0);

@@ -30,7 +30,7 @@ export function createReadFn<Result, Argument>(
   task: (connection: SqlConnection, argument: Argument) => Promise<Result>
 ): QueryFn<Result, Argument> {
   return createQueryFn(({ database }, argument) =>
-    database.read(connection => task(connection, argument))
+    database.runRead(connection => task(connection, argument))
   );
 }
 
@@ -44,7 +44,9 @@ export function createWriteFn<Result, Argument>(
 ): QueryFn<Result, Argument> {
   return createQueryFn(({ database, clock }, argument) => {
     const saveTime = getSaveTime(clock);
-    return database.write(connection => task(connection, argument, saveTime));
+    return database.runWrite(connection =>
+      task(connection, argument, saveTime)
+    );
   });
 }
 

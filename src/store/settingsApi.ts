@@ -7,7 +7,7 @@ export const settingsApi = api.injectEndpoints({
   endpoints: build => ({
     getSettings: build.query<Settings, void>({
       queryFn: createQueryFn(({ database, clock }) =>
-        database.read(connection =>
+        database.runRead(connection =>
           getSettings(connection, clock.getNow().toISOString())
         )
       ),

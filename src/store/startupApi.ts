@@ -12,7 +12,7 @@ const startupApi = api.injectEndpoints({
     acceptDisclaimer: build.mutation<void, void>({
       queryFn: createQueryFn(async ({ database, flagStore, clock }) => {
         const now = clock.getNow().toISOString();
-        await database.write(connection =>
+        await database.runWrite(connection =>
           updateSettings(connection, { disclaimerAcceptedAt: now }, now)
         );
         await flagStore.setFlag('isDisclaimerAccepted');

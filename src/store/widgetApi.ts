@@ -14,7 +14,7 @@ const widgetApi = api.injectEndpoints({
     }),
     saveWidgetOpacity: build.mutation<void, number>({
       queryFn: createQueryFn(({ database, widgetStore, clock }, opacity) =>
-        database.write(async connection => {
+        database.runWrite(async connection => {
           const config = { opacity, updatedAt: clock.getNow().toISOString() };
           await writeWidgetConfig(connection, config, 'overwrite');
           // Inside the transaction, so that a failed widget write saves nothing.

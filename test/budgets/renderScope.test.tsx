@@ -49,10 +49,11 @@ test.each([
   }
 );
 
-test('a slider drag re-renders only the ratings and the re-ratings', async () => {
+test('a slider drag re-renders only the two sliders of its emotion', async () => {
   await renderApp();
   await pressButton('Reframe');
   await pressCheckbox('Angry');
+  await pressCheckbox('Hurt');
 
   const labels = await listRenderedLabels(() => {
     fireEvent(screen.getByLabelText('Angry at the time'), 'valueChange', 80);
@@ -63,8 +64,6 @@ test('a slider drag re-renders only the ratings and the re-ratings', async () =>
     'Angry',
     '80',
     'Angry at the time',
-    'Emotions now',
-    expect.stringMatching(/\?$/),
     'Angry',
     'Was 80',
     'Angry now',

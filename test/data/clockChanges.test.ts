@@ -24,7 +24,7 @@ async function exportText() {
 
 async function restoreToEmptyDatabase() {
   const text = await exportText();
-  await database.write(emptyAllTables);
+  await database.runWrite(emptyAllTables);
   await restoreText(database, text);
   return readAllData(database);
 }

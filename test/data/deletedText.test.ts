@@ -80,7 +80,7 @@ describe.each([
         buildSessionCompletion({ answers: { triggers: text } }),
       ],
     });
-    await database.write(emptyAllTables);
+    await database.runWrite(emptyAllTables);
 
     expect(findSecretsOnDisk()).toEqual([]);
   });
@@ -93,7 +93,7 @@ describe.each([
     'is not on disk after deleting one %s entry among many',
     async (editorType, records) => {
       await database.insertRecords(records);
-      await database.write(connection =>
+      await database.runWrite(connection =>
         deleteEntry(connection, editorType, 'target')
       );
 
@@ -104,7 +104,7 @@ describe.each([
   test('is not on disk after an edit removes it', async () => {
     await database.insertRecords({ journalEntries, editorDrafts });
     const editedEntry = buildJournalEntry({ id: 'target', body: 'Edited.' });
-    await database.write(connection =>
+    await database.runWrite(connection =>
       saveEntry(connection, 'journal', editedEntry, writeJournalEntries)
     );
 

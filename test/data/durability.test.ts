@@ -14,7 +14,7 @@ test.each([
   const directory = mkdtempSync(path.join(tmpdir(), 'footing-'));
   const database = createTestDatabase(path.join(directory, 'footing.db'));
 
-  const rows = await database.read(connection =>
+  const rows = await database.runRead(connection =>
     connection.selectRows(`PRAGMA ${pragmaName}`)
   );
   database.closeConnection();

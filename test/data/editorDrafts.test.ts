@@ -38,7 +38,7 @@ describe.each([
       jest.setSystemTime(Date.now() + 1_000);
       await callEndpoint('saveEditorDraft', { editorType, recordId, form });
     }
-    const draft = await services.database.read(connection =>
+    const draft = await services.database.runRead(connection =>
       findEditorDraft(connection, editorType, { resumesLatestDraft: true })
     );
 

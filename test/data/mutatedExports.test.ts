@@ -61,7 +61,7 @@ test.each(Object.entries(MUTATIONS))(
 
     await fc.assert(
       fc.asyncProperty(mutatedText, async text => {
-        await database.write(emptyAllTables);
+        await database.runWrite(emptyAllTables);
         const { content, refusal } = await restoreText(database, text);
         const storedData = await readAllData(database);
 

@@ -12,10 +12,10 @@ const PARAMETERS = { seed: 20270108, numRuns: 50 };
 const database = createTestDatabase();
 
 async function exportThenDeleteAll(records) {
-  await database.write(emptyAllTables);
+  await database.runWrite(emptyAllTables);
   await database.insertRecords(records);
   const exportedData = await readAllData(database);
-  await database.write(emptyAllTables);
+  await database.runWrite(emptyAllTables);
   return { exportedData, text: serialiseExport(exportedData, TODAY)[0].text };
 }
 

@@ -33,14 +33,16 @@ export function buildPickedFile(content, overrides = {}) {
 }
 
 export function readAllData(database) {
-  return database.read(connection => readExportDocument(connection, TIMESTAMP));
+  return database.runRead(connection =>
+    readExportDocument(connection, TIMESTAMP)
+  );
 }
 
 /** Restores `text` unless it is refused, and returns the parser's result. */
 export async function restoreText(database, text) {
   const result = parseExport(text);
   if (result.content) {
-    await database.write(connection =>
+    await database.runWrite(connection =>
       restoreExport(connection, result.content, TIMESTAMP)
     );
   }

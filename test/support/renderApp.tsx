@@ -12,9 +12,11 @@ import { createTestServices } from './testServices';
 async function launchApp(services) {
   let isKilled = false;
   const database = {
-    read: task => services.database.read(task),
-    write: task =>
-      isKilled ? new Promise(() => undefined) : services.database.write(task),
+    runRead: task => services.database.runRead(task),
+    runWrite: task =>
+      isKilled
+        ? new Promise(() => undefined)
+        : services.database.runWrite(task),
   };
   render(<App services={{ ...services, database }} />);
   await settleApp();
@@ -40,7 +42,7 @@ export async function renderApp({
 
   if (records) await services.database.insertRecords(records);
   if (settings) {
-    await services.database.write(connection =>
+    await services.database.runWrite(connection =>
       updateSettings(connection, settings, new Date().toISOString())
     );
   }

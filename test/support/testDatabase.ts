@@ -31,7 +31,7 @@ export function createTestDatabase(filePath?: string) {
     /** Bypasses the queue, the log and failure injection. */
     selectRows: (sql, parameters?) => rawConnection.selectRows(sql, parameters),
     insertRecords: records =>
-      database.write(connection =>
+      database.runWrite(connection =>
         mergeUserRecords(connection, buildUserRecords(records))
       ),
   };

@@ -71,7 +71,7 @@ export function ConfirmSheet({
       <AppText tone="secondary">{message ?? t('deleteWarning')}</AppText>
       {children}
       {confirmation.hasFailed && (
-        <InlineError message={errorMessage} onRetry={confirmation.retry} />
+        <InlineError message={errorMessage} onRetry={confirmation.retryTask} />
       )}
       <ButtonRow>
         <Button label={t('cancel')} variant="secondary" onPress={onClose} />
@@ -80,7 +80,7 @@ export function ConfirmSheet({
           variant="danger"
           isDisabled={isConfirmDisabled}
           isBusy={confirmation.isRunning}
-          onPress={confirmation.run}
+          onPress={confirmation.runTask}
         />
       </ButtonRow>
     </Sheet>

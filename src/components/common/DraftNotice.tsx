@@ -21,7 +21,9 @@ export function DraftNotice({ onDiscard }: Props): ReactNode {
   const discard = useAction(onDiscard);
 
   if (discard.hasFailed) {
-    return <InlineError message={t('deleteFailed')} onRetry={discard.retry} />;
+    return (
+      <InlineError message={t('deleteFailed')} onRetry={discard.retryTask} />
+    );
   }
 
   const { tint } = accents[isConfirming ? 'red' : 'blue'];
@@ -44,7 +46,7 @@ export function DraftNotice({ onDiscard }: Props): ReactNode {
             <TextButton
               label={t('editorDraft.confirmDiscard')}
               accent="red"
-              onPress={discard.run}
+              onPress={discard.runTask}
             />
             <TextButton
               label={t('editorDraft.keep')}

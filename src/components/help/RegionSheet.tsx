@@ -41,7 +41,7 @@ export function RegionSheet({
         aria-label={name}
         aria-checked={isSelected}
         isChoice
-        onPress={() => selection.run(code)}
+        onPress={() => selection.runTask(code)}
         style={[
           layoutStyles.row,
           styles.option,
@@ -65,7 +65,7 @@ export function RegionSheet({
       {selection.hasFailed && (
         <InlineError
           message={t('common:changeFailed')}
-          onRetry={selection.retry}
+          onRetry={selection.retryTask}
         />
       )}
       <View role="radiogroup" aria-label={t('region.sheetTitle')}>

@@ -27,7 +27,9 @@ export function BreathingButton({
     <Button
       label={t(`breathing.control.${status}`)}
       variant={status === 'ready' ? 'primary' : 'secondary'}
-      onPress={status === 'running' ? breathing.pause : breathing.start}
+      onPress={
+        status === 'running' ? breathing.pauseTimer : breathing.startTimer
+      }
       {...(!isCompact && { icon: ICONS[status] })}
     />
   );

@@ -49,7 +49,7 @@ export function BreathingTimer({ seconds, breathing }: Props): ReactNode {
           strokeWidth={5}
           colors={accents.teal.fill as ColorFormat}
           trailColor={colors.track as ColorFormat}
-          onComplete={breathing.finish}
+          onComplete={breathing.finishTimer}
         >
           {({ elapsedTime, remainingTime }) => {
             const phase = getBreathPhase(elapsedTime);

@@ -10,10 +10,10 @@ export interface Breathing {
   /** Changes on each restart. The timer library resets only when its `key` changes. */
   timerKey: number;
   /** Starts, resumes or, once finished, restarts. */
-  start(): void;
-  pause(): void;
-  finish(): void;
-  reset(): void;
+  startTimer(): void;
+  pauseTimer(): void;
+  finishTimer(): void;
+  resetTimer(): void;
 }
 
 function pauseIfRunning(status: BreathingStatus): BreathingStatus {
@@ -38,16 +38,16 @@ export function useBreathing(initialStatus: 'ready' | 'running'): Breathing {
   return {
     status,
     timerKey,
-    start() {
+    startTimer() {
       if (status === 'finished') setTimerKey(timerKey + 1);
       setStatus('running');
     },
-    pause: () => setStatus(pauseIfRunning),
-    finish() {
+    pauseTimer: () => setStatus(pauseIfRunning),
+    finishTimer() {
       playHaptic('success');
       setStatus('finished');
     },
-    reset() {
+    resetTimer() {
       setTimerKey(timerKey + 1);
       setStatus(initialStatus);
     },

@@ -18,19 +18,22 @@ export function EditorFooter({ isComplete, save }: Props): ReactNode {
   return (
     <>
       {save.hasFailed && (
-        <InlineError message={t('common:saveFailed')} onRetry={save.retry} />
+        <InlineError
+          message={t('common:saveFailed')}
+          onRetry={save.retryTask}
+        />
       )}
       <ButtonRow>
         {!isComplete && (
           <Button
             label={t('editor.saveDraft')}
             variant="secondary"
-            onPress={() => save.run('draft')}
+            onPress={() => save.runTask('draft')}
           />
         )}
         <Button
           label={t(isComplete ? 'editor.save' : 'editor.complete')}
-          onPress={() => save.run('complete')}
+          onPress={() => save.runTask('complete')}
         />
       </ButtonRow>
     </>

@@ -11,7 +11,7 @@ async function countWeekActivity(records) {
   const database = createTestDatabase();
   await database.insertRecords(records);
   const range = { startDate: '2027-01-04', endDate: '2027-01-08' };
-  return database.read(connection => countActivityByDate(connection, range));
+  return database.runRead(connection => countActivityByDate(connection, range));
 }
 
 test('counts the records of each kind on a date', async () => {
@@ -50,7 +50,7 @@ test('stores each kind of an activity day once', async () => {
     journalEntries: [buildJournalEntry()],
   });
 
-  expect(await database.read(listActivityDays)).toEqual([
+  expect(await database.runRead(listActivityDays)).toEqual([
     { date: '2027-01-08', kinds: ['journal', 'mood'] },
   ]);
 });

@@ -16,7 +16,9 @@ async function createHistory() {
 
 async function readComparison(resultId) {
   const database = await createHistory();
-  return database.read(connection => getResultComparison(connection, resultId));
+  return database.runRead(connection =>
+    getResultComparison(connection, resultId)
+  );
 }
 
 test.each([
@@ -42,7 +44,7 @@ test('rejects an unknown result id', async () => {
 test('reports the latest result in the status', async () => {
   const database = await createHistory();
 
-  expect(await database.read(getAssessmentStatus)).toEqual({
+  expect(await database.runRead(getAssessmentStatus)).toEqual({
     latestResult: {
       id: 'december',
       takenAt: '2026-12-01T09:00:00.000Z',

@@ -11,9 +11,9 @@ async function createRepository(records) {
     thoughtRecords: records.map(buildThoughtRecord),
   });
   return {
-    getCounts: () => database.read(getDistortionCounts),
+    getCounts: () => database.runRead(getDistortionCounts),
     getPage: (cursor = null) =>
-      database.read(connection =>
+      database.runRead(connection =>
         getBalancedThoughtPage(connection, 'labelling', { cursor })
       ),
   };

@@ -9,7 +9,7 @@ async function createJournal(bodies) {
     journalEntries: bodies.map(body => buildJournalEntry({ body })),
   });
   return request =>
-    database.read(connection =>
+    database.runRead(connection =>
       getJournalPage(connection, { cursor: null, ...request })
     );
 }

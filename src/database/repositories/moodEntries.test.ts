@@ -14,7 +14,7 @@ async function createDatabase(entries) {
 
 async function getWeekInsights(entries) {
   const database = await createDatabase(entries);
-  return database.read(connection =>
+  return database.runRead(connection =>
     getMoodInsights(connection, { endDate: '2027-01-08', dayCount: 7 })
   );
 }
@@ -62,7 +62,7 @@ test('lists each recent tag once, most recently used first', async () => {
     { tags: ['Guitar'], localDate: '2027-01-03' },
   ]);
 
-  expect(await database.read(listRecentMoodTags)).toEqual(['Guitar', 'Dog']);
+  expect(await database.runRead(listRecentMoodTags)).toEqual(['Guitar', 'Dog']);
 });
 
 test('puts the oldest entry on the last page', async () => {
@@ -70,7 +70,7 @@ test('puts the oldest entry on the last page', async () => {
     { note: 'Oldest', localDate: '2026-03-01' },
     ...Array(20).fill({}),
   ]);
-  const lastPage = await database.read(async connection => {
+  const lastPage = await database.runRead(async connection => {
     const { nextCursor } = await getMoodPage(connection, null);
     return getMoodPage(connection, nextCursor);
   });

@@ -14,7 +14,7 @@ async function readHistory(attempts) {
       ...attempt,
     })),
   });
-  return database.read(getPracticeHistory);
+  return database.runRead(getPracticeHistory);
 }
 
 test.each([true, false])(

@@ -33,7 +33,7 @@ describe('saveSessionCompletion', () => {
   const completion = buildSessionCompletion();
 
   function saveCompletion(database) {
-    return database.write(connection =>
+    return database.runWrite(connection =>
       saveSessionCompletion(connection, completion)
     );
   }
@@ -91,7 +91,7 @@ describe('clearSessionAnswers', () => {
       { answers: { triggers: 'Second' } },
       { sessionId: 'anger-2', answers: { line: 'Kept' } },
     ]);
-    await database.write(connection =>
+    await database.runWrite(connection =>
       clearSessionAnswers(connection, 'anger-1')
     );
 
@@ -110,7 +110,7 @@ describe('clearSessionAnswers', () => {
     const database = await createDatabaseWith([
       { answers: { triggers: 'Text' } },
     ]);
-    await database.write(connection =>
+    await database.runWrite(connection =>
       clearSessionAnswers(connection, 'anger-1')
     );
 
@@ -131,7 +131,7 @@ test('getLatestAnswers takes the newest answered completion of each requested se
   ]);
 
   expect(
-    await database.read(connection =>
+    await database.runRead(connection =>
       getLatestAnswers(connection, ['anger-1', 'anger-2'])
     )
   ).toEqual({ 'anger-1': { triggers: 'New' } });
@@ -144,7 +144,7 @@ test('getLatestCompletion marks a second completion as a repeat', async () => {
   ]);
 
   expect(
-    await database.read(connection =>
+    await database.runRead(connection =>
       getLatestCompletion(connection, 'anger-1')
     )
   ).toEqual({
@@ -158,7 +158,7 @@ test('getCompletionPage pages through completions with equal timestamps', async 
     [...'abcdefghijkl'].map(id => ({ id }))
   );
   function readPage(cursor) {
-    return database.read(connection =>
+    return database.runRead(connection =>
       getCompletionPage(connection, 'anger-1', cursor)
     );
   }

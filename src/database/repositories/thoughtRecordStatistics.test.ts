@@ -11,7 +11,7 @@ async function getStatistics(records) {
   await database.insertRecords({
     thoughtRecords: records.map(buildThoughtRecord),
   });
-  return database.read(getThoughtRecordStatistics);
+  return database.runRead(getThoughtRecordStatistics);
 }
 
 test('counts complete records and drafts separately', async () => {

@@ -8,7 +8,7 @@ async function createPageReader(records) {
     thoughtRecords: records.map(buildThoughtRecord),
   });
   return request =>
-    database.read(connection =>
+    database.runRead(connection =>
       getThoughtRecordPage(connection, { cursor: null, ...request })
     );
 }

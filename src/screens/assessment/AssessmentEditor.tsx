@@ -60,12 +60,12 @@ export function AssessmentEditor(props: AssessmentEditorOptions): ReactNode {
         itemIndex === ITEM_COUNT - 1 && (
           <>
             {save.hasFailed && (
-              <InlineError message={t('saveFailed')} onRetry={save.retry} />
+              <InlineError message={t('saveFailed')} onRetry={save.retryTask} />
             )}
             <Button
               label={t('submit')}
               isDisabled={rating === undefined}
-              onPress={save.run}
+              onPress={save.runTask}
             />
           </>
         )

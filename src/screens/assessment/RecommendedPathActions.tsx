@@ -65,11 +65,14 @@ export function RecommendedPathActions({
   return (
     <DoubleTapGuard actionKey="start">
       {start.hasFailed && (
-        <InlineError message={t('common:changeFailed')} onRetry={start.retry} />
+        <InlineError
+          message={t('common:changeFailed')}
+          onRetry={start.retryTask}
+        />
       )}
       <Button
         label={t(isActive ? 'results.continuePath' : 'results.startPath')}
-        onPress={start.run}
+        onPress={start.runTask}
       />
     </DoubleTapGuard>
   );

@@ -59,12 +59,12 @@ export function useAssessmentEditor({
   const item = getItem(itemIndex);
 
   function writeDraft(nextForm: AssessmentForm): void {
-    draft.schedule(nextForm);
-    void draft.flush();
+    draft.scheduleWrite(nextForm);
+    void draft.flushWrite();
   }
 
   const save = useAction(async () => {
-    await draft.finish(() => saveResult({ recordId, form }).unwrap());
+    await draft.finishEditing(() => saveResult({ recordId, form }).unwrap());
     playHaptic('success');
     onSaved(recordId);
   });
@@ -92,7 +92,7 @@ export function useAssessmentEditor({
       writeDraft(previousForm);
     },
     async discardDraft() {
-      await draft.discard();
+      await draft.discardDraft();
       onDiscarded();
     },
   };

@@ -33,7 +33,7 @@ export function CoolDownScreen({
   const breathingButtons = (
     <ButtonRow>
       <BreathingButton breathing={breathing} />
-      <Button label={t('continue')} onPress={breathing.finish} />
+      <Button label={t('continue')} onPress={breathing.finishTimer} />
     </ButtonRow>
   );
 
@@ -44,7 +44,7 @@ export function CoolDownScreen({
         <Button
           label={t('choice.again')}
           variant="secondary"
-          onPress={breathing.start}
+          onPress={breathing.startTimer}
         />
         <Button
           label={t('choice.stop')}

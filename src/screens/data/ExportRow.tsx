@@ -31,13 +31,13 @@ export function ExportRow(): ReactNode {
             />
           ) : undefined
         }
-        onPress={exportAction.run}
+        onPress={exportAction.runTask}
       />
       {exportAction.hasFailed && (
         <View style={styles.error}>
           <InlineError
             message={t('export.failed')}
-            onRetry={exportAction.retry}
+            onRetry={exportAction.retryTask}
           />
         </View>
       )}

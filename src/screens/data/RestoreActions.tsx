@@ -19,10 +19,10 @@ export function RestoreActions({
     return leaveScreen.hasFailed ? (
       <InlineError
         message={t('restore.finishFailed')}
-        onRetry={leaveScreen.retry}
+        onRetry={leaveScreen.retryTask}
       />
     ) : (
-      <Button label={t('common:done')} onPress={leaveScreen.run} />
+      <Button label={t('common:done')} onPress={leaveScreen.runTask} />
     );
   }
   return (
@@ -30,13 +30,13 @@ export function RestoreActions({
       {chooseFile.hasFailed && (
         <InlineError
           message={t('restore.pickFailed')}
-          onRetry={chooseFile.retry}
+          onRetry={chooseFile.retryTask}
         />
       )}
       {restoreFile.hasFailed && (
         <InlineError
           message={t('restore.failed')}
-          onRetry={restoreFile.retry}
+          onRetry={restoreFile.retryTask}
         />
       )}
       <ButtonRow>
@@ -45,14 +45,14 @@ export function RestoreActions({
           variant={step.name === 'preview' ? 'secondary' : 'primary'}
           isBusy={chooseFile.isRunning}
           isDisabled={restoreFile.isRunning}
-          onPress={chooseFile.run}
+          onPress={chooseFile.runTask}
         />
         {step.name === 'preview' && (
           <Button
             label={t('restore.confirm')}
             isBusy={restoreFile.isRunning}
             isDisabled={chooseFile.isRunning}
-            onPress={() => restoreFile.run(step.content)}
+            onPress={() => restoreFile.runTask(step.content)}
           />
         )}
       </ButtonRow>

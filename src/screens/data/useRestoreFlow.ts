@@ -68,7 +68,7 @@ export function useRestoreFlow(): RestoreFlow {
     await restoreData(content).unwrap();
     playHaptic('success');
     setStep({ name: 'restored' });
-    if (isOnboarding) await leaveScreen.run();
+    if (isOnboarding) await leaveScreen.runTask();
   });
 
   return {

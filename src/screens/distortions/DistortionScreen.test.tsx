@@ -7,7 +7,7 @@ import { getSession } from '../../content/paths';
 
 const PAGE_WIDTH = 350;
 
-async function scrollView(testId, contentOffset) {
+async function sendScrollEvent(testId, contentOffset) {
   fireEvent.scroll(screen.getByTestId(testId), {
     nativeEvent: { contentOffset },
   });
@@ -46,7 +46,7 @@ test('highlights the marked words without their brackets', () => {
 test('repeats the title in the header after a scroll', async () => {
   expect(screen.getAllByText('Labelling')).toHaveLength(1);
 
-  await scrollView('distortion-page', { y: 400 });
+  await sendScrollEvent('distortion-page', { y: 400 });
   expect(screen.getAllByText('Labelling')).toHaveLength(2);
 });
 
@@ -68,13 +68,13 @@ describe('worked examples', () => {
 
   test('keeps the new index during the first scroll events after "Next example"', async () => {
     await pressButton('Next example');
-    await scrollView('worked-examples', { x: 20 });
+    await sendScrollEvent('worked-examples', { x: 20 });
 
     expect(screen.getByText('2 of 6')).toBeVisible();
   });
 
   test('"Previous example" continues from a swipe', async () => {
-    await scrollView('worked-examples', { x: 3 * PAGE_WIDTH });
+    await sendScrollEvent('worked-examples', { x: 3 * PAGE_WIDTH });
     await pressButton('Previous example');
 
     expect(screen.getByText('3 of 6')).toBeVisible();
@@ -84,7 +84,7 @@ describe('worked examples', () => {
     ['Previous example', 0],
     ['Next example', 5],
   ])('"%s" is disabled at index %i', async (name, pageIndex) => {
-    await scrollView('worked-examples', { x: pageIndex * PAGE_WIDTH });
+    await sendScrollEvent('worked-examples', { x: pageIndex * PAGE_WIDTH });
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });

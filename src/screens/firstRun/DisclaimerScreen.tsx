@@ -30,10 +30,10 @@ export function DisclaimerScreen({
           {acceptance.hasFailed && (
             <InlineError
               message={t('common:changeFailed')}
-              onRetry={acceptance.retry}
+              onRetry={acceptance.retryTask}
             />
           )}
-          <Button label={t('disclaimer.accept')} onPress={acceptance.run} />
+          <Button label={t('disclaimer.accept')} onPress={acceptance.runTask} />
         </>
       }
     >

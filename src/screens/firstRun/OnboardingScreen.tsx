@@ -44,18 +44,18 @@ export function OnboardingScreen({
           {finish.hasFailed && (
             <InlineError
               message={t('common:changeFailed')}
-              onRetry={finish.retry}
+              onRetry={finish.retryTask}
             />
           )}
           <ButtonLayout>
             <Button
               label={t('onboarding.takeAssessment')}
-              onPress={() => finish.run(['Tabs', 'Assessment'])}
+              onPress={() => finish.runTask(['Tabs', 'Assessment'])}
             />
             <Button
               label={t('onboarding.skip')}
               variant="secondary"
-              onPress={() => finish.run(['Tabs'])}
+              onPress={() => finish.runTask(['Tabs'])}
             />
           </ButtonLayout>
         </DoubleTapGuard>

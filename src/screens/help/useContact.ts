@@ -13,11 +13,14 @@ interface Contact {
 /** Opens the phone's dialler or its messages app. */
 export function useContact(): Contact {
   const [latestMethod, setLatestMethod] = useState<ContactMethod | null>(null);
-  const { run, hasFailed } = useAction(
+  const { runTask, hasFailed } = useAction(
     (method: ContactMethod, phoneNumber: string) => {
       setLatestMethod(method);
       return Linking.openURL(buildContactUrl(method, phoneNumber));
     }
   );
-  return { openContact: run, failedMethod: hasFailed ? latestMethod : null };
+  return {
+    openContact: runTask,
+    failedMethod: hasFailed ? latestMethod : null,
+  };
 }

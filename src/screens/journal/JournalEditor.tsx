@@ -48,7 +48,7 @@ export function JournalEditor(props: JournalEditorOptions): ReactNode {
       header={
         <JournalEditorHeader
           date={record?.localDate ?? today}
-          onSave={save.run}
+          onSave={save.runTask}
           onDelete={record && (() => setIsConfirmingDelete(true))}
         />
       }
@@ -58,7 +58,7 @@ export function JournalEditor(props: JournalEditorOptions): ReactNode {
           {save.hasFailed && (
             <InlineError
               message={t('common:saveFailed')}
-              onRetry={save.retry}
+              onRetry={save.retryTask}
             />
           )}
         </>

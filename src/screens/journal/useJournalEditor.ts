@@ -61,7 +61,7 @@ export function useJournalEditor({
   function scheduleAutosave(values: JournalForm): void {
     // Swapping the prompt of an empty new entry leaves nothing to resume.
     const isEmpty = !record && isBlank(values.title) && isBlank(values.body);
-    draft.schedule(isEmpty ? unchangedForm : values);
+    draft.scheduleWrite(isEmpty ? unchangedForm : values);
   }
 
   const form = useForm({
@@ -76,7 +76,7 @@ export function useJournalEditor({
       if (message) AccessibilityInfo.announceForAccessibility(message);
     },
     async onSubmit({ value }) {
-      await draft.finish(() =>
+      await draft.finishEditing(() =>
         saveJournalEntry({ recordId, form: value }).unwrap()
       );
       playHaptic('success');
@@ -87,13 +87,13 @@ export function useJournalEditor({
   const save = useAction(() => form.handleSubmit());
 
   async function deleteEntry(): Promise<void> {
-    await draft.finish(() => deleteJournalEntry(recordId).unwrap());
+    await draft.finishEditing(() => deleteJournalEntry(recordId).unwrap());
     showToast(t('editor.deleted'));
     onFinished();
   }
 
   async function discardDraft(): Promise<void> {
-    await draft.discard();
+    await draft.discardDraft();
     onDiscarded();
   }
 

@@ -32,7 +32,7 @@ export function LockOverlay({ shouldPrompt, onUnlock }: Props): ReactNode {
     if (result === 'succeeded' || result === 'unavailable') onUnlock();
   });
 
-  const showPrompt = useEffectEvent(authentication.run);
+  const showPrompt = useEffectEvent(authentication.runTask);
   useEffect(() => {
     if (!shouldPrompt) return undefined;
     const controller = new AbortController();
@@ -55,7 +55,7 @@ export function LockOverlay({ shouldPrompt, onUnlock }: Props): ReactNode {
   return (
     <LockScreen
       hasPromptFailed={hasPromptFailed}
-      onUnlock={authentication.run}
+      onUnlock={authentication.runTask}
       onOpenHelp={() => setIsHelpOpen(true)}
     />
   );

@@ -38,12 +38,12 @@ export function LockRow(): ReactNode {
         subtitle={t(SUBTITLE_KEY)}
         leading={<IconTile icon="lock-closed" accent="blue" />}
         isOn={lockEnabled}
-        onChange={update.run}
+        onChange={update.runTask}
       />
       {(promptResult === 'unavailable' || promptResult === 'failed') && (
         <SettingNotice message={t(promptResult)} />
       )}
-      {update.hasFailed && <SettingError onRetry={update.retry} />}
+      {update.hasFailed && <SettingError onRetry={update.retryTask} />}
     </>
   );
 }

@@ -49,7 +49,10 @@ export function MoodEditor(props: MoodEditorOptions): ReactNode {
         {message => (message ? <FieldError message={message} /> : null)}
       </form.Subscribe>
       {save.hasFailed && (
-        <InlineError message={t('common:saveFailed')} onRetry={save.retry} />
+        <InlineError
+          message={t('common:saveFailed')}
+          onRetry={save.retryTask}
+        />
       )}
       <View style={layoutStyles.row}>
         {record && (
@@ -61,7 +64,7 @@ export function MoodEditor(props: MoodEditorOptions): ReactNode {
         )}
         <Button
           label={t('editor.save')}
-          onPress={save.run}
+          onPress={save.runTask}
           style={layoutStyles.fill}
         />
       </View>

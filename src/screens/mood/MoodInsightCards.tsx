@@ -5,7 +5,7 @@ import { TopTagsCard } from '../../components/mood/TopTagsCard';
 import { WeekdayCard } from '../../components/mood/WeekdayCard';
 import { getWeekStart } from '../../domain/heatMap';
 import {
-  averageByWeekday,
+  calculateWeekdayAverages,
   MIN_INSIGHT_ENTRY_COUNT,
   type MoodInsights,
   type MoodRangeLength,
@@ -40,7 +40,7 @@ export function MoodInsightCards(props: Props): ReactNode {
       {days.length > 0 && (
         <>
           <WeekdayCard
-            averages={averageByWeekday(days, weekStart)}
+            averages={calculateWeekdayAverages(days, weekStart)}
             dayCount={range.dayCount}
           />
           <TopTagsCard tagCounts={rankTags(tagCounts)} />

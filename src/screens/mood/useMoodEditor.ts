@@ -64,14 +64,14 @@ export function useMoodEditor({
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validMoodFormSchema },
     listeners: {
-      onChange: ({ formApi }) => draft.schedule(formApi.state.values),
+      onChange: ({ formApi }) => draft.scheduleWrite(formApi.state.values),
     },
     onSubmitInvalid({ value }) {
       const message = getErrorMessage(value);
       if (message) AccessibilityInfo.announceForAccessibility(message);
     },
     async onSubmit({ value }) {
-      await draft.finish(() =>
+      await draft.finishEditing(() =>
         saveMoodEntry({ recordId, form: value }).unwrap()
       );
       playHaptic('success');
@@ -86,13 +86,13 @@ export function useMoodEditor({
   });
 
   async function deleteEntry(): Promise<void> {
-    await draft.finish(() => deleteMoodEntry(recordId).unwrap());
+    await draft.finishEditing(() => deleteMoodEntry(recordId).unwrap());
     showToast(t('editor.deleted'));
     onClose();
   }
 
   async function discardDraft(): Promise<void> {
-    await draft.discard();
+    await draft.discardDraft();
     onDiscarded();
   }
 

@@ -26,7 +26,7 @@ export function ActivatePathButton({ pathId }: { pathId: PathId }): ReactNode {
       <View style={styles.container}>
         <InlineError
           message={t('detail.activationFailed')}
-          onRetry={activation.retry}
+          onRetry={activation.retryTask}
         />
       </View>
     );
@@ -38,7 +38,7 @@ export function ActivatePathButton({ pathId }: { pathId: PathId }): ReactNode {
         icon="trail-sign-outline"
         variant="secondary"
         isSmall
-        onPress={activation.run}
+        onPress={activation.runTask}
       />
     </View>
   );

@@ -43,13 +43,13 @@ export function PracticeRound({ questions, onRestart }: Props): ReactNode {
     const isCorrect = answerId === correctAnswerId;
     const answer = { id: randomUUID(), itemId, answerId, isCorrect };
     playHaptic(isCorrect ? 'success' : 'selection');
-    void saving.run([...answers, answer]);
+    void saving.runTask([...answers, answer]);
   }
 
   const question = questions[questionIndex];
   const chosenId = answers[questionIndex]?.answerId;
   const saveError = saving.hasFailed && (
-    <InlineError message={t('saveFailed')} onRetry={saving.retry} />
+    <InlineError message={t('saveFailed')} onRetry={saving.retryTask} />
   );
 
   if (!question) {

@@ -37,7 +37,7 @@ export function FavouriteActions({
   });
   // The write ends between the taps of a double tap, so the second would undo it.
   const toggleFavourite = useDebouncedCallback(
-    () => change.run(quoteId, !isSaved),
+    () => change.runTask(quoteId, !isSaved),
     DOUBLE_TAP_MS,
     { leading: true, trailing: false }
   );
@@ -47,7 +47,7 @@ export function FavouriteActions({
       {change.hasFailed && (
         <InlineError
           message={t('common:changeFailed')}
-          onRetry={change.retry}
+          onRetry={change.retryTask}
         />
       )}
       {isError ? (

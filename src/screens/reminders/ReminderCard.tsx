@@ -26,12 +26,12 @@ export function ReminderCard({ variant }: Props): ReactNode {
           subtitle={t('subtitle')}
           leading={<IconTile icon="notifications" accent="gold" />}
           isOn={status === 'on'}
-          onChange={reminderEnabled => update.run({ reminderEnabled })}
+          onChange={reminderEnabled => update.runTask({ reminderEnabled })}
         />
         {status === 'on' && (
           <ReminderTimeField
             time={time}
-            onChange={reminderTime => update.run({ reminderTime })}
+            onChange={reminderTime => update.runTask({ reminderTime })}
           />
         )}
         {status === 'denied' && (
@@ -43,7 +43,7 @@ export function ReminderCard({ variant }: Props): ReactNode {
             }}
           />
         )}
-        {update.hasFailed && <SettingError onRetry={update.retry} />}
+        {update.hasFailed && <SettingError onRetry={update.retryTask} />}
       </View>
     </RowGroup>
   );

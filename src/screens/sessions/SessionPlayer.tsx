@@ -36,7 +36,7 @@ export function SessionPlayer(props: SessionPlayerOptions): ReactNode {
     <>
       {player.answerError && <FieldError message={player.answerError} />}
       {player.hasFinishFailed && (
-        <InlineError message={t('saveFailed')} onRetry={player.goForward} />
+        <InlineError message={t('saveFailed')} onRetry={player.advanceStep} />
       )}
       <DoubleTapGuard actionKey={step.id}>
         <PlayerButtons
@@ -44,7 +44,7 @@ export function SessionPlayer(props: SessionPlayerOptions): ReactNode {
           isLastStep={player.isLastStep}
           breathing={isBreathingStep ? player.breathing : null}
           onBack={player.goBack}
-          onContinue={player.goForward}
+          onContinue={player.advanceStep}
         />
       </DoubleTapGuard>
     </>

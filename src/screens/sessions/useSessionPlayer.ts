@@ -33,14 +33,14 @@ export interface Player extends SessionRun {
   isLastStep: boolean;
   /** True from resuming a draft until the first change of step. */
   isResumedStep: boolean;
-  /** Why `goForward` was refused. The field's own message can be many screens away. */
+  /** Why `advanceStep` was refused. The field's own message can be many screens away. */
   answerError: string | undefined;
   hasFinishFailed: boolean;
   breathing: Breathing;
   changeAnswer(answer: string): void;
   goBack(): void;
   /** Moves to the next step or, on the last step, finishes the session. */
-  goForward(): void;
+  advanceStep(): void;
   discardDraft(): Promise<void>;
 }
 
@@ -72,7 +72,7 @@ export function useSessionPlayer({
   function goToStep(index: number): void {
     if (index === stepIndex) return;
     Keyboard.dismiss();
-    breathing.reset();
+    breathing.resetTimer();
     setIsResumedStep(false);
     setAnswerError(undefined);
     run.setStepIndex(index);
@@ -94,12 +94,12 @@ export function useSessionPlayer({
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }
 
-  function goForward(): void {
+  function advanceStep(): void {
     const invalidStepIndex = findInvalidStepIndex(session, run.getLatestRun());
     if (invalidStepIndex !== null) {
       rejectAnswer(invalidStepIndex);
     } else if (isLastStep) {
-      void finish.run();
+      void finish.runTask();
     } else {
       goToStep(stepIndex + 1);
     }
@@ -119,7 +119,7 @@ export function useSessionPlayer({
       if (answerError) setAnswerError(undefined);
     },
     goBack: () => goToStep(stepIndex - 1),
-    goForward,
+    advanceStep,
     discardDraft: () => run.discardRun().then(onDiscarded),
   };
 }

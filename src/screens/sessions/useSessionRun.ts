@@ -46,7 +46,7 @@ export function useSessionRun(
 
   function updateRun(run: SessionRun): void {
     latestRun.current = run;
-    autosaver.schedule(run);
+    autosaver.scheduleWrite(run);
   }
 
   return {
@@ -59,12 +59,12 @@ export function useSessionRun(
     setStepIndex(stepIndex) {
       updateRun({ ...latestRun.current, stepIndex });
       setRenderedRun(latestRun.current);
-      void autosaver.flush();
+      void autosaver.flushWrite();
     },
-    discardRun: () => autosaver.finish(() => saveDraft(NEW_RUN)),
+    discardRun: () => autosaver.finishEditing(() => saveDraft(NEW_RUN)),
     finishRun(completionId) {
       const { answers } = latestRun.current;
-      return autosaver.finish(() =>
+      return autosaver.finishEditing(() =>
         finishSession({ id: completionId, sessionId, answers }).unwrap()
       );
     },

@@ -27,16 +27,16 @@ export function AppearanceSection(): ReactNode {
         <View>
           <AppearancePicker
             value={settings.appearance}
-            onChange={appearance => update.run({ appearance })}
+            onChange={appearance => update.runTask({ appearance })}
           />
           <SwitchRow
             title={t('haptics.title')}
             subtitle={t('haptics.subtitle')}
             leading={<IconTile icon="pulse" accent="orange" />}
             isOn={settings.hapticsEnabled}
-            onChange={hapticsEnabled => update.run({ hapticsEnabled })}
+            onChange={hapticsEnabled => update.runTask({ hapticsEnabled })}
           />
-          {update.hasFailed && <SettingError onRetry={update.retry} />}
+          {update.hasFailed && <SettingError onRetry={update.retryTask} />}
         </View>
       </RowGroup>
     </SettingsSection>

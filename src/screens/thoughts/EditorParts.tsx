@@ -4,8 +4,10 @@ import { CounterQuestions } from '../../components/thoughts/CounterQuestions';
 import { DistortionsField } from '../../components/thoughts/DistortionsField';
 import { EditorPartCard } from '../../components/thoughts/EditorPartCard';
 import { ReratingField } from '../../components/thoughts/ReratingField';
+import { ReratingSlider } from '../../components/thoughts/ReratingSlider';
 import { ThoughtExcerpt } from '../../components/thoughts/ThoughtExcerpt';
 import { EmotionsField } from './EmotionsField';
+import { EmotionSliders } from './EmotionSliders';
 import { LongTextField, type EditorFieldProps } from './LongTextField';
 
 export function NoticePart(props: EditorFieldProps): ReactNode {
@@ -46,13 +48,14 @@ export function ReframePart(props: EditorFieldProps): ReactNode {
         {distortionIds => <CounterQuestions distortionIds={distortionIds} />}
       </form.Subscribe>
       <LongTextField name="balancedThought" isTall {...props} />
-      <form.Subscribe selector={state => state.values.emotions}>
-        {emotions => (
-          <ReratingField
-            emotions={emotions}
-            onChange={changed => form.setFieldValue('emotions', changed)}
-          />
-        )}
+      <form.Subscribe selector={state => state.values.emotions.length > 0}>
+        {hasEmotions =>
+          hasEmotions && (
+            <ReratingField>
+              <EmotionSliders form={form} Slider={ReratingSlider} />
+            </ReratingField>
+          )
+        }
       </form.Subscribe>
     </EditorPartCard>
   );

@@ -7,9 +7,10 @@ import { shallowEqual } from 'react-redux';
 import { FieldError } from '../../components/common/FieldError';
 import { FieldLabel } from '../../components/common/FieldLabel';
 import { EmotionPicker } from '../../components/thoughts/EmotionPicker';
-import { IntensitySliders } from '../../components/thoughts/IntensitySliders';
+import { IntensitySlider } from '../../components/thoughts/IntensitySlider';
 import { selectEmotions } from '../../domain/thoughtRecordEmotions';
 import { SPACING } from '../../theme/layout';
+import { EmotionSliders } from './EmotionSliders';
 import type { EditorFieldProps } from './LongTextField';
 
 export function EmotionsField({
@@ -46,9 +47,9 @@ export function EmotionsField({
         )}
       </form.Field>
       <form.Field name="emotions">
-        {({ state, handleChange }) =>
+        {({ state }) =>
           state.meta.isValid ? (
-            <IntensitySliders emotions={state.value} onChange={handleChange} />
+            <EmotionSliders form={form} Slider={IntensitySlider} />
           ) : (
             <FieldError message={t('required.emotions')} />
           )

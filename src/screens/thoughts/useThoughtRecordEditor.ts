@@ -67,7 +67,7 @@ export function useThoughtRecordEditor(
     listeners: {
       onChange({ formApi }) {
         const { status, ...changedForm } = formApi.state.values;
-        draft.schedule(changedForm);
+        draft.scheduleWrite(changedForm);
       },
     },
     onSubmitInvalid({ value }) {
@@ -80,7 +80,7 @@ export function useThoughtRecordEditor(
       );
     },
     async onSubmit({ value }) {
-      const savedRecord = await draft.finish(() =>
+      const savedRecord = await draft.finishEditing(() =>
         saveThoughtRecord({ recordId, form: value }).unwrap()
       );
       playHaptic('success');
@@ -95,12 +95,12 @@ export function useThoughtRecordEditor(
   });
 
   async function deleteRecord(): Promise<void> {
-    await draft.finish(() => deleteThoughtRecord(recordId).unwrap());
+    await draft.finishEditing(() => deleteThoughtRecord(recordId).unwrap());
     options.onDeleted();
   }
 
   async function discardDraft(): Promise<void> {
-    await draft.discard();
+    await draft.discardDraft();
     options.onDiscarded();
   }
 

@@ -62,10 +62,10 @@ export function WidgetOpacityEditor({ Frame, onClose }: Props): ReactNode {
             {save.hasFailed && (
               <InlineError
                 message={t('opacity.saveFailed')}
-                onRetry={save.retry}
+                onRetry={save.retryTask}
               />
             )}
-            <Button label={t('common:done')} onPress={save.run} />
+            <Button label={t('common:done')} onPress={save.runTask} />
           </>
         )
       }

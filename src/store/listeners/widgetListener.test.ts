@@ -30,7 +30,7 @@ function createListeningStore() {
 
 test('writes the stored opacity and quoteOffset on activation', async () => {
   const { database, widgetStore, dispatchAction } = createListeningStore();
-  await database.write(async connection => {
+  await database.runWrite(async connection => {
     await updateSettings(connection, { quoteOffset: 3 }, NOW);
     await writeWidgetConfig(
       connection,

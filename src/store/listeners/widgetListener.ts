@@ -13,7 +13,7 @@ export function startWidgetListener(startListening: StartListening): void {
       state.localTime.today !== previousState.localTime.today,
     async effect(_action, { extra: { database, widgetStore } }) {
       try {
-        await widgetStore.writeState(await database.read(getWidgetState));
+        await widgetStore.writeState(await database.runRead(getWidgetState));
       } catch {
         // The widgets keep their previous state, and the next activation tries again.
       }
