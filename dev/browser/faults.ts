@@ -17,6 +17,7 @@ export const faults = {
   failingOperation: null as string | null,
   /** Once set, the next read never ends, which holds a screen's loading state. */
   suspendsReads: false,
+  statementCount: 0,
 };
 
 export function throwIfFailing(operation: string): void {
@@ -28,6 +29,7 @@ export function throwIfFailing(operation: string): void {
 export async function openFaultyConnection(): Promise<SqlConnection> {
   throwIfFailing('open');
   return interceptConnection(await openSqliteConnection(), async sql => {
+    faults.statementCount += 1;
     // After a scenario has opened the connection, the startup read fails instead.
     throwIfFailing('open');
     if (RECORD_WRITE.test(sql)) throwIfFailing('write');

@@ -1,11 +1,24 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 const DEFAULT_NOW = '2027-01-08T18:40:00Z';
+const IDLE_PERIOD_MS = 400;
 const LAUNCH_TIMEOUT_MS = 120_000;
 
 function isExternalUrl(url) {
   const { protocol, hostname } = new URL(url);
   return protocol.startsWith('http') && hostname !== 'localhost';
+}
+
+/** A read that the current screen has yet to start would consume the next fault. */
+function waitForIdleDatabase(page) {
+  return page.evaluate(async idlePeriodMs => {
+    let statementCount;
+    while (statementCount !== window.faults.statementCount) {
+      statementCount = window.faults.statementCount;
+      await new Promise(resolve => requestIdleCallback(resolve));
+      await new Promise(resolve => setTimeout(resolve, idlePeriodMs));
+    }
+  }, IDLE_PERIOD_MS);
 }
 
 function createAppDriver(page) {
@@ -48,13 +61,17 @@ function createAppDriver(page) {
       await handle.waitForElementState('stable');
     },
     /** `operation` is `read`, `write`, `export` or `pick`. */
-    failNextOperation: operation =>
-      page.evaluate(
+    async failNextOperation(operation) {
+      await waitForIdleDatabase(page);
+      await page.evaluate(
         value => (window.faults.failingOperation = value),
         operation
-      ),
-    suspendReads: () =>
-      page.evaluate(() => (window.faults.suspendsReads = true)),
+      );
+    },
+    async suspendReads() {
+      await waitForIdleDatabase(page);
+      await page.evaluate(() => (window.faults.suspendsReads = true));
+    },
   };
 }
 
