@@ -106,3 +106,23 @@ test('the end of a path', async ({ app, page }) => {
   await waitForTrailAnimation(page);
   await captureState(page, 'session-complete-path');
 });
+
+test('closing screen without its data', async ({ app, page }) => {
+  await app.openApp({ scenario: 'empty' });
+  await openSession(app, 'Anger', 1);
+  await advanceSteps(app, 7);
+  await app.failNextOperation('read');
+  await app.pressButton('Finish');
+  await app.findText('That didn’t load').waitFor();
+  await captureState(page, 'session-complete-failed');
+});
+
+test('closing screen while loading', async ({ app, page }) => {
+  await app.openApp({ scenario: 'empty' });
+  await openSession(app, 'Anger', 1);
+  await advanceSteps(app, 7);
+  await app.suspendReads();
+  await app.pressButton('Finish');
+  await app.findControl('progressbar', 'Loading').waitFor();
+  await captureState(page, 'session-complete-loading');
+});
