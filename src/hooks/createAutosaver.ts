@@ -18,7 +18,7 @@ export interface Autosaver<Value> {
 interface Callbacks<Value> {
   writeValue(value: Value): Promise<unknown>;
   onFailure(retry: () => Promise<void>): void;
-  /** Called on the first successful write or `finish` after a failure. */
+  /** Called on the first successful write or `finishEditing` after a failure. */
   onRecovery(): void;
 }
 
